@@ -1,0 +1,31 @@
+import { animations } from '@tamagui/config/animations-css';
+import { shorthands } from '@tamagui/config/v6-base';
+import { createFont, createTamagui } from 'tamagui';
+import { radius, size, space } from './metrics';
+import { palettes, type Palette } from './palette';
+import { fonts, typeScale } from './typography';
+
+// Tamagui's own components read `background` and `color`.
+const themeOf = (palette: Palette) => ({ ...palette, background: palette.page, color: palette.text });
+
+export const tamaguiConfig = createTamagui({
+  animations,
+  shorthands,
+  themes: { light: themeOf(palettes.light), dark: themeOf(palettes.dark) },
+  // In development Tamagui insists on one key that sizes and radii share.
+  tokens: { space, size: { ...size, none: 0 }, radius: { ...radius, none: 0 }, zIndex: {} },
+  fonts: {
+    body: createFont({
+      family: fonts.regular,
+      size: { true: typeScale.body.fontSize },
+    }),
+  },
+  settings: { defaultFont: 'body', disableSSR: true, addThemeClassName: 'html', styleCompat: 'react-native' },
+});
+
+type AppConfig = typeof tamaguiConfig;
+
+declare module 'tamagui' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges our tokens into Tamagui's types
+  interface TamaguiCustomConfig extends AppConfig {}
+}
