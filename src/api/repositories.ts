@@ -1,0 +1,70 @@
+import type { Page, PageRequest } from '@/domain/paging';
+import { MERGE_STYLES, type MergeStyle, type Repository } from '@/domain/repository';
+import { splitRepo } from '@/domain/target';
+
+import type { CallOptions } from './call';
+import * as forge from './generated/forge';
+import { toPage } from './mappers';
+
+function toMergeStyles(repository: forge.Repository): MergeStyle[] {
+  const allowed: Record<MergeStyle, boolean | undefined> = {
+    merge: repository.allow_merge_commits,
+    rebase: repository.allow_rebase,
+    'rebase-merge': repository.allow_rebase_explicit,
+    squash: repository.allow_squash_merge,
+    'fast-forward-only': repository.allow_fast_forward_only_merge,
+  };
+  const rank = (style: MergeStyle) => (style === repository.default_merge_style ? 0 : 1);
+  return MERGE_STYLES.filter((style) => allowed[style]).sort((one, other) => rank(one) - rank(other));
+}
+
+export function toRepository(repository: forge.Repository): Repository {
+  return {
+    id: repository.id ?? 0,
+    fullName: repository.full_name ?? '',
+    description: repository.description ?? '',
+    website: repository.website ?? '',
+    private: repository.private ?? false,
+    archived: repository.archived ?? false,
+    empty: repository.empty ?? false,
+    stars: repository.stars_count ?? 0,
+    defaultBranch: repository.default_branch ?? '',
+    updatedAt: repository.updated_at ?? '',
+    isAdmin: repository.permissions?.admin ?? false,
+    canPush: repository.permissions?.push ?? false,
+    hasIssues: repository.has_issues ?? false,
+    hasPulls: repository.has_pull_requests ?? false,
+    hasWiki: repository.has_wiki ?? false,
+    hasReleases: repository.has_releases ?? true,
+    hasProjects: repository.has_projects ?? false,
+    externalTrackerUrl: repository.external_tracker?.external_tracker_url || null,
+    externalWikiUrl: repository.external_wiki?.external_wiki_url || null,
+    mergeStyles: toMergeStyles(repository),
+    deletesBranchAfterMerge: repository.default_delete_branch_after_merge ?? false,
+  };
+}
+
+export async function fetchRepository(repo: string, options?: CallOptions): Promise<Repository> {
+  return toRepository((await forge.repoGet(...splitRepo(repo), options)).data);
+}
+
+export interface RepositorySearch {
+  userId: number;
+  /** Mine covers owned, collaborator and team repositories. */
+  among: 'mine' | 'starred';
+  text?: string;
+}
+
+export async function searchRepositories(
+  { userId, among, text }: RepositorySearch,
+  page: PageRequest,
+  options?: CallOptions,
+): Promise<Page<Repository>> {
+  const whose = among === 'mine' ? { uid: userId } : { starredBy: userId };
+  const words = text ? { q: text, includeDesc: true } : {};
+  const reply = await forge.repoSearch(
+    { ...whose, ...words, sort: 'updated', order: 'desc', ...page },
+    options,
+  );
+  return toPage({ data: reply.data.data, total: reply.total }, toRepository);
+}

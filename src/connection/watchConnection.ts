@@ -1,0 +1,43 @@
+import { onForegroundChange, onNetworkChange } from '@/device/lifecycle';
+import { linkStore } from '@/stores/link';
+
+import { forgetNetwork, preferPrimary, reconnect } from './session';
+
+const OFFLINE_RETRY_MS = 3000;
+const PRIMARY_RETRY_MS = 15_000;
+
+/** Keeps the best address in use while the app is open. Returns the function that stops it. */
+export function watchConnection(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let watching = true;
+
+  function schedule(): void {
+    clearTimeout(timer);
+    if (!watching) return;
+    const { offline } = linkStore.getState();
+    const check = offline ? reconnect : preferPrimary;
+    timer = setTimeout(() => void check().then(schedule), offline ? OFFLINE_RETRY_MS : PRIMARY_RETRY_MS);
+  }
+
+  function lookAgain(): void {
+    clearTimeout(timer);
+    if (watching) void reconnect().then(schedule);
+    else forgetNetwork();
+  }
+
+  const stops = [
+    onNetworkChange(lookAgain),
+    onForegroundChange((inForeground) => {
+      watching = inForeground;
+      lookAgain();
+    }),
+    linkStore.subscribe((link, before) => link.offline !== before.offline && schedule()),
+  ];
+  lookAgain();
+
+  return () => {
+    watching = false;
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,1 @@
+export const CACHE_LIMIT_BYTES = 20_000_000;

@@ -1,0 +1,2 @@
+/** A browser allows a site about 5 MB of local storage, and drafts must always find room. */
+export const CACHE_LIMIT_BYTES = 3_000_000;

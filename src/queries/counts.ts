@@ -1,0 +1,33 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import { countOpenItems, countUnread } from '@/api/counts';
+import { searchRepositories } from '@/api/repositories';
+import type { ItemKind } from '@/domain/item';
+import { currentServer } from '@/stores/server';
+
+import { callOptions } from './prefetch';
+import { useForgeQuery } from './useForgeQuery';
+
+export const openCountQuery = (kind: ItemKind) =>
+  queryOptions({
+    queryKey: ['count', kind],
+    queryFn: (context) => countOpenItems(kind, callOptions(context)),
+  });
+
+export const unreadCountQuery = queryOptions({
+  queryKey: ['count', 'unread'],
+  queryFn: (context) => countUnread(callOptions(context)),
+});
+
+export const repositoryCountQuery = queryOptions({
+  queryKey: ['count', 'repositories'],
+  async queryFn(context) {
+    const mine = { userId: currentServer().user.id, among: 'mine' } as const;
+    return (await searchRepositories(mine, { page: 1, limit: 1 }, callOptions(context))).total ?? 0;
+  },
+});
+
+/** Each count is undefined until it is known. */
+export const useOpenCount = (kind: ItemKind) => useForgeQuery(openCountQuery(kind)).data;
+export const useRepositoryCount = () => useForgeQuery(repositoryCountQuery).data;
+export const useUnreadCount = () => useQuery(unreadCountQuery).data;

@@ -1,0 +1,64 @@
+import { hashKey, type FetchQueryOptions, type QueryKey } from '@tanstack/react-query';
+
+import type { CallOptions } from '@/api/call';
+import { linkStore } from '@/stores/link';
+
+import { queryClient } from './client';
+
+const BUDGET_BYTES = 1_000_000;
+const IDLE_CHECK_MS = 50;
+
+/** One query to read ahead. It should make at most two requests at a time, as only one runs at once. */
+export interface Prefetch {
+  queryKey: QueryKey;
+  run(): Promise<void>;
+}
+
+let current: { hash: string; onBytes(bytes: number): void } | null = null;
+let latestPlan = 0;
+
+export const prefetchOf = <Data, Key extends QueryKey>(
+  options: FetchQueryOptions<Data, Error, Data, Key>,
+): Prefetch => ({
+  queryKey: options.queryKey,
+  run: () => queryClient.prefetchQuery(options),
+});
+
+/** What a query function passes on to its calls, so they can be cancelled and counted. */
+export function callOptions(context: { queryKey: QueryKey; signal: AbortSignal }): CallOptions {
+  const isPrefetch = current?.hash === hashKey(context.queryKey);
+  return { signal: context.signal, onBytes: isPrefetch ? current?.onBytes : undefined };
+}
+
+const isBusy = () => current !== null || queryClient.isFetching() + queryClient.isMutating() > 0;
+
+/** Reads ahead, in order, whenever nothing else is being read. A new plan replaces the last. */
+export function prefetchWhenIdle(plan: Prefetch[]): () => void {
+  const id = ++latestPlan;
+  let spent = 0;
+  const isWanted = () => id === latestPlan && spent < BUDGET_BYTES && !linkStore.getState().offline;
+
+  void (async () => {
+    for (const { queryKey, run } of plan) {
+      do await new Promise((resolve) => setTimeout(resolve, IDLE_CHECK_MS));
+      while (isWanted() && isBusy());
+      if (!isWanted()) return;
+
+      current = {
+        hash: hashKey(queryKey),
+        onBytes(bytes) {
+          spent += bytes;
+          // An inactive query is one that the user has not opened meanwhile.
+          if (spent > BUDGET_BYTES)
+            void queryClient.cancelQueries({ queryKey, exact: true, type: 'inactive' });
+        },
+      };
+      await run();
+      current = null;
+    }
+  })();
+
+  return () => {
+    if (id === latestPlan) latestPlan++;
+  };
+}

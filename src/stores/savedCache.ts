@@ -1,0 +1,114 @@
+import type { KeyValueStorage } from '@/device/storage';
+
+/** Raise it when the shape of anything cached changes: an outdated cache is dropped, never migrated. */
+const FORMAT = '1';
+const FORMAT_KEY = '#format';
+const INDEX_KEY = '#index';
+
+export interface SavedEntry {
+  savedAt: number;
+  data: unknown;
+}
+
+/** Server data for offline use: one stored value per entry, least recently used dropped first. */
+export class SavedCache {
+  /** Entry sizes, least recently used first. Read at the first flush, so launch never pays for it. */
+  private sizes: Map<string, number> | null = null;
+  private readonly pending = new Map<string, SavedEntry | null>();
+  private readonly used = new Set<string>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly limitBytes: number,
+  ) {
+    if (storage.get(FORMAT_KEY) !== FORMAT) this.clear();
+  }
+
+  read(key: string): SavedEntry | undefined {
+    if (this.pending.has(key)) return this.pending.get(key) ?? undefined;
+    const text = this.storage.get(key);
+    if (text === undefined) return undefined;
+    try {
+      const entry = JSON.parse(text) as SavedEntry;
+      if (typeof entry.savedAt !== 'number') throw new TypeError('Not a cache entry');
+      this.used.delete(key);
+      this.used.add(key);
+      return entry;
+    } catch {
+      this.pending.set(key, null);
+      return undefined;
+    }
+  }
+
+  /** Null removes the entry. Nothing reaches storage before `flush`. */
+  write(key: string, entry: SavedEntry | null): void {
+    this.pending.set(key, entry);
+  }
+
+  keys(): string[] {
+    return [...new Set([...this.index().keys(), ...this.pending.keys()])];
+  }
+
+  flush(): void {
+    if (this.pending.size + this.used.size === 0) return;
+    try {
+      this.store();
+    } catch {
+      // The device is full, and drafts need the room more.
+      this.clear();
+    }
+  }
+
+  clear(): void {
+    this.pending.clear();
+    this.used.clear();
+    this.sizes = new Map();
+    this.storage.clear();
+    this.storage.set(FORMAT_KEY, FORMAT);
+  }
+
+  private index(): Map<string, number> {
+    try {
+      this.sizes ??= new Map(JSON.parse(this.storage.get(INDEX_KEY) ?? '[]') as [string, number][]);
+      return this.sizes;
+    } catch {
+      this.clear();
+      return this.index();
+    }
+  }
+
+  private store(): void {
+    const sizes = this.index();
+    for (const key of this.used) {
+      const size = sizes.get(key);
+      if (size !== undefined && sizes.delete(key)) sizes.set(key, size);
+    }
+
+    const texts = new Map<string, string>();
+    for (const [key, entry] of this.pending) {
+      const text = JSON.stringify(entry);
+      const size = new TextEncoder().encode(key + text).length;
+      sizes.delete(key);
+      // One huge diff must not push out everything else.
+      if (entry && size <= this.limitBytes / 2) {
+        sizes.set(key, size);
+        texts.set(key, text);
+      } else this.storage.remove(key);
+    }
+
+    let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+    for (const [key, size] of sizes) {
+      if (total <= this.limitBytes) break;
+      total -= size;
+      sizes.delete(key);
+      texts.delete(key);
+      this.storage.remove(key);
+    }
+
+    // The index goes first: cut short here, it lists a missing entry rather than missing a stored one.
+    this.storage.set(INDEX_KEY, JSON.stringify([...sizes]));
+    for (const [key, text] of texts) this.storage.set(key, text);
+    this.pending.clear();
+    this.used.clear();
+  }
+}

@@ -1,0 +1,42 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { openStorage } from '@/device/storage';
+
+import { onAccountEnd } from './accountEnd';
+
+const storage = openStorage('settings');
+
+interface SavedStoreOptions<State> {
+  name: string;
+  /** Raise it, and give `migrate`, whenever the shape changes in more than an added field. */
+  version: number;
+  initial: State;
+  migrate?: (saved: unknown, version: number) => State;
+  /** Most state belongs to the account and goes with it. */
+  outlivesAccount?: boolean;
+}
+
+/** A store that is saved on each change and read synchronously, so it works with no screen mounted. */
+export function createSavedStore<State extends object>(options: SavedStoreOptions<State>): StoreApi<State> {
+  const { name, version, initial, migrate, outlivesAccount } = options;
+  const store = createStore<State>()(
+    persist(() => initial, {
+      name,
+      version,
+      migrate,
+      storage: createJSONStorage(() => ({
+        getItem: (key) => storage.get(key) ?? null,
+        setItem: storage.set,
+        removeItem: storage.remove,
+      })),
+    }),
+  );
+  if (!outlivesAccount) {
+    onAccountEnd(() => {
+      store.setState(initial, true);
+      storage.remove(name);
+    });
+  }
+  return store;
+}
