@@ -24,6 +24,7 @@ const uncompiled = [
   '@tamagui',
   'lucide-react-native',
   '@shopify/flash-list',
+  'markdown-it-emoji',
   'p-limit',
   'yocto-queue',
 ];
