@@ -2,11 +2,7 @@ import { ForgeError } from '@/domain/failure';
 import type { Address } from '@/domain/server';
 
 import { probe } from './probe';
-
-/** How long the primary has to itself before the fallback is tried too. */
-const HEAD_START_MS = 400;
-/** An address that worked on this network gets longer, so one slow answer does not cause a switch. */
-const RECHECK_HEAD_START_MS = 1500;
+import { timings } from './timings';
 
 export interface ChooserHost {
   /** The usable addresses, the primary first. */
@@ -40,8 +36,8 @@ export class AddressChooser {
   async choose(maxQuietMs = Infinity): Promise<Address> {
     const { active } = this;
     if (active && Math.abs(Date.now() - this.heardAt) <= maxQuietMs) return active;
-    if (active) this.search([active, ...this.others(active)], RECHECK_HEAD_START_MS);
-    else if (!this.searching) this.search(this.host.addresses(), HEAD_START_MS);
+    if (active) this.search([active, ...this.others(active)], timings.recheckHeadStart);
+    else if (!this.searching) this.search(this.host.addresses(), timings.headStart);
     return this.active ?? new Promise((resolve, reject) => this.waiters.push({ resolve, reject }));
   }
 
@@ -50,7 +46,7 @@ export class AddressChooser {
     this.probes.clear();
     this.active = null;
     this.round++;
-    if (this.searching) this.search(this.host.addresses(), HEAD_START_MS);
+    if (this.searching) this.search(this.host.addresses(), timings.headStart);
   }
 
   /** Goes back to the primary if it answers, without holding up requests meanwhile. */
@@ -68,7 +64,7 @@ export class AddressChooser {
   /** Moves to the other address. After a mere broken connection this one keeps a second chance. */
   failed(address: Address, wentSilent: boolean): void {
     if (!this.isActive(address)) return;
-    this.search([...this.others(address), ...(wentSilent ? [] : [address])], RECHECK_HEAD_START_MS);
+    this.search([...this.others(address), ...(wentSilent ? [] : [address])], timings.recheckHeadStart);
   }
 
   /** Whether the address answers like a forge. Callers at the same time share one probe. */

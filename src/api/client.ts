@@ -9,15 +9,14 @@ import { createHttp, type BodyReading, type RawReply } from './http';
 import { judgeReply } from './judgeReply';
 import { probe } from './probe';
 import { watchSilence, type WatchVerdict } from './silenceWatch';
+import { timings } from './timings';
 
-/** How long an address may have been quiet before it is probed again, by what is at stake. */
-const MAX_QUIET_MS = { read: 60_000, repeatableWrite: 10_000, write: 1000 };
 const MAX_MOVES = 3;
 const DEFAULT_MAX_BYTES = 10_000_000;
 
 /** One call on its way, across a retry and any renames. */
 class Trip {
-  readonly stake: keyof typeof MAX_QUIET_MS;
+  readonly stake: 'Read' | 'RepeatableWrite' | 'Write';
   path: string;
   moves = 0;
   address!: Address;
@@ -31,11 +30,11 @@ class Trip {
   ) {
     this.path = pathOf(call, options);
     const isRead = (call.method ?? 'GET') === 'GET';
-    this.stake = isRead ? 'read' : options.repeatable ? 'repeatableWrite' : 'write';
+    this.stake = isRead ? 'Read' : options.repeatable ? 'RepeatableWrite' : 'Write';
   }
 
   get mayRetry(): boolean {
-    return this.stake !== 'write' && this.retryLeft && this.verdict !== 'gaveUp';
+    return this.stake !== 'Write' && this.retryLeft && this.verdict !== 'gaveUp';
   }
 }
 
@@ -57,7 +56,7 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
   async function aim(config: InternalAxiosRequestConfig) {
     const trip = tripOf(config);
     const { as, maxBytes = DEFAULT_MAX_BYTES, onBytes, signal } = trip.options;
-    const address = await chooser.choose(MAX_QUIET_MS[trip.stake]);
+    const address = await chooser.choose(timings[`quietBefore${trip.stake}`]);
     if (signal?.aborted) throw new ForgeError('cancelled');
 
     const controller = new AbortController();
@@ -89,7 +88,7 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
 
   function fallBack(trip: Trip): Promise<Reply<unknown>> {
     if (trip.verdict !== 'gaveUp') chooser.failed(trip.address, trip.verdict === 'silent');
-    if (!trip.mayRetry) throw new ForgeError(trip.stake === 'write' ? 'unconfirmed' : 'offline');
+    if (!trip.mayRetry) throw new ForgeError(trip.stake === 'Write' ? 'unconfirmed' : 'offline');
     trip.retryLeft = false;
     return send(trip);
   }

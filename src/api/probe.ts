@@ -1,8 +1,8 @@
 import type { Address } from '@/domain/server';
 
 import { createHttp, headerOf, isGatewayError, isRedirect, jsonOf, messageOf, type RawReply } from './http';
+import { timings } from './timings';
 
-export const SILENCE_MS = 5000;
 export const VERSION_PATH = '/api/v1/version';
 
 export type ProbeCause =
@@ -63,11 +63,11 @@ function judge(reply: RawReply, url: string): ProbeResult {
 }
 
 /** Asks an address, without the token, whether it is a forge. */
-export async function probe(target: ProbeTarget, timeout = SILENCE_MS): Promise<ProbeResult> {
+export async function probe(target: ProbeTarget): Promise<ProbeResult> {
   try {
     const reply: RawReply = await http.get(target.url + VERSION_PATH, {
       headers: probeHeaders(target),
-      timeout,
+      timeout: timings.silence,
     });
     return judge(reply, target.url);
   } catch (error) {

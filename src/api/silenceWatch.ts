@@ -1,6 +1,4 @@
-import { SILENCE_MS } from './probe';
-
-const GIVE_UP_MS = 60_000;
+import { timings } from './timings';
 
 export type WatchVerdict = 'silent' | 'gaveUp';
 
@@ -14,14 +12,14 @@ export function watchSilence(
 ) {
   let stopped = false;
   let timers: ReturnType<typeof setTimeout>[] = [];
-  const deadline = setTimeout(() => onVerdict('gaveUp'), GIVE_UP_MS);
+  const deadline = setTimeout(() => onVerdict('gaveUp'), timings.giveUp);
 
   function alive(): void {
     if (stopped) return;
     timers.forEach(clearTimeout);
     timers = [
-      setTimeout(() => void stillAnswers().then((answers) => answers && alive()), SILENCE_MS / 2),
-      setTimeout(() => onVerdict('silent'), SILENCE_MS),
+      setTimeout(() => void stillAnswers().then((answers) => answers && alive()), timings.silence / 2),
+      setTimeout(() => onVerdict('silent'), timings.silence),
     ];
   }
 

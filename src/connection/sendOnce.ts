@@ -1,8 +1,6 @@
+import { timings } from '@/api/timings';
 import { ForgeError, isFailure } from '@/domain/failure';
 import { clearDraft, readAttempt, readDraft, saveAttempt } from '@/stores/drafts';
-
-/** How long a write whose reply was lost gets to arrive before the second look. */
-const SECOND_LOOK_MS = 1000;
 
 interface Stored {
   id: string | number;
@@ -15,8 +13,10 @@ export interface Write<Record extends Stored> {
   payload: unknown;
   /** Resolves to what the forge stored, or to nothing where the reply does not say. */
   send(): Promise<Record | void>;
-  /** The "did it land" check: the records on the forge that look like this write, however old. */
-  lookalikes(): Promise<Record[]>;
+  /** A time on the server's clock before this write, to keep `lookalikes` small. A resend gets the first one. */
+  since?: string;
+  /** The "did it land" check: the records on the forge that look like this write, oldest first. */
+  lookalikes(since?: string): Promise<Record[]>;
   /** Removes a copy. A platform's HTTP stack may re-send by itself when a kept-alive connection breaks. */
   withdraw?(copy: Record): Promise<unknown>;
 }
@@ -30,25 +30,29 @@ async function deliver<Record extends Stored>(write: Write<Record>): Promise<Rec
   const fingerprint = JSON.stringify(write.payload);
   const earlier = readAttempt(key);
   const isResend = earlier?.fingerprint === fingerprint;
-  const existing = await write.lookalikes();
+  const since = isResend ? earlier.since : write.since;
+  const existing = await write.lookalikes(since);
   const knownIds = isResend ? earlier.knownIds : existing.map(({ id }) => id);
   const arrivals = (records: Record[]) => records.filter(({ id }) => !knownIds.includes(id));
-  const look = () => write.lookalikes().then(arrivals, (): Record[] => []);
+  const look = () => write.lookalikes(since).then(arrivals, (): Record[] => []);
 
-  async function keepOne(kept: Record, found: Record[]): Promise<void> {
-    const copies = found.filter(({ id }) => id !== kept.id);
-    await Promise.allSettled(copies.map(async (copy) => write.withdraw?.(copy)));
+  // Only earlier arrivals are copies: a later one may be the same words sent again on purpose.
+  async function withdrawBefore(kept: Record, records: Record[]): Promise<void> {
+    const position = records.findIndex(({ id }) => id === kept.id);
+    await Promise.allSettled(
+      records.slice(0, Math.max(position, 0)).map(async (copy) => write.withdraw?.(copy)),
+    );
   }
 
   let found = arrivals(existing);
   let failure: unknown = new ForgeError('unconfirmed');
   if (found.length === 0) {
     // Saved before sending, so that even a killed app looks first next time.
-    saveAttempt(key, { fingerprint, knownIds });
+    saveAttempt(key, { fingerprint, knownIds, since });
     try {
       const stored = await write.send();
       if (stored?.id) {
-        if (write.withdraw) void look().then((records) => keepOne(stored, records));
+        if (write.withdraw) void look().then((records) => withdrawBefore(stored, records));
         return stored;
       }
     } catch (error) {
@@ -59,14 +63,14 @@ async function deliver<Record extends Stored>(write: Write<Record>): Promise<Rec
     // A refusal can be the answer to a second copy, or to a resend that the first send overtook.
     if (mayHaveLanded || isFailure(failure, 'conflict', 'refused')) found = await look();
     if (found.length === 0 && isFailure(failure, 'unconfirmed'))
-      found = await pause(SECOND_LOOK_MS).then(look);
+      found = await pause(timings.secondLook).then(look);
     if (found.length === 0 && !mayHaveLanded && !isResend) saveAttempt(key, undefined);
   }
 
-  const [first] = found;
-  if (!first) throw failure;
-  await keepOne(first, found);
-  return first;
+  const latest = found.at(-1);
+  if (!latest) throw failure;
+  await withdrawBefore(latest, found);
+  return latest;
 }
 
 /**

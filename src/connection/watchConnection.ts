@@ -1,10 +1,8 @@
+import { timings } from '@/api/timings';
 import { onForegroundChange, onNetworkChange } from '@/device/lifecycle';
 import { linkStore } from '@/stores/link';
 
 import { forgetNetwork, preferPrimary, reconnect } from './session';
-
-const OFFLINE_RETRY_MS = 3000;
-const PRIMARY_RETRY_MS = 15_000;
 
 /** Keeps the best address in use while the app is open. Returns the function that stops it. */
 export function watchConnection(): () => void {
@@ -16,7 +14,10 @@ export function watchConnection(): () => void {
     if (!watching) return;
     const { offline } = linkStore.getState();
     const check = offline ? reconnect : preferPrimary;
-    timer = setTimeout(() => void check().then(schedule), offline ? OFFLINE_RETRY_MS : PRIMARY_RETRY_MS);
+    timer = setTimeout(
+      () => void check().then(schedule),
+      offline ? timings.offlineRetry : timings.primaryRetry,
+    );
   }
 
   function lookAgain(): void {

@@ -12,6 +12,7 @@ export interface Attempt {
   fingerprint: string;
   /** The records that already looked like this write before it was sent. */
   knownIds: (string | number)[];
+  since?: string;
 }
 
 interface Draft {

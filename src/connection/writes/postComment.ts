@@ -1,0 +1,22 @@
+import { createComment, deleteComment, fetchComments } from '@/api/comments';
+import { commentDraftKey, type Comment } from '@/domain/comment';
+import type { ItemRef } from '@/domain/item';
+import { isSameText } from '@/domain/text';
+import { currentServer } from '@/stores/server';
+
+import { sendOnce } from '../sendOnce';
+
+export function postComment(item: ItemRef & { updatedAt?: string }, body: string): Promise<Comment> {
+  return sendOnce({
+    key: commentDraftKey(item),
+    payload: body.trim(),
+    since: item.updatedAt,
+    send: () => createComment(item, body),
+    async lookalikes(since) {
+      const comments = await fetchComments(item, since);
+      const me = currentServer().user;
+      return comments.filter((comment) => comment.author.id === me.id && isSameText(comment.body, body));
+    },
+    withdraw: (copy) => deleteComment(item.repo, copy.id),
+  });
+}
