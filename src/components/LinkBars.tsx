@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { linkStore } from '@/stores/link';
+import { space } from '@/styles';
+import { Notice } from './Notice';
+import { readingColumn } from './placement';
+import { t } from './strings';
+
+export function LinkBars() {
+  const offline = useStore(linkStore, (link) => link.offline);
+  const tokenRejected = useStore(linkStore, (link) => link.tokenRejected);
+  if (!offline && !tokenRejected) return null;
+  return (
+    <View style={styles.bars}>
+      {offline && <Notice tone="warning" icon={CloudOff} title={t('offline')} />}
+      {tokenRejected && (
+        <Notice
+          tone="error"
+          icon={KeyRound}
+          title={t('tokenRejected')}
+          action={{ label: t('reenterToken'), onPress: () => router.push('/token') }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Whether the bars are already explaining why requests fail. */
+export const useLinkIsDown = () => useStore(linkStore, (link) => link.offline || link.tokenRejected);
+
+const styles = StyleSheet.create({
+  bars: { ...readingColumn, gap: space.xs, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { space } from '@/styles';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ScrollBodyProps {
+  onRefresh?: () => unknown;
+  /** Sits 7 from the edges and between children, as list cards do. */
+  tight?: boolean;
+  children: ReactNode;
+}
+
+export function ScrollBody({ onRefresh, tight, children }: ScrollBodyProps) {
+  return (
+    <ScrollView
+      refreshControl={usePullToRefresh(onRefresh)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, tight && styles.tight]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Scrolls the focused field, and the button after it, clear of the keyboard. */
+export function FormBody({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={96}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: 20,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
+  tight: { gap: space.gutter, paddingHorizontal: space.gutter, paddingTop: 0 },
+});

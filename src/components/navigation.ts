@@ -1,0 +1,21 @@
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
+import { serverStore } from '@/stores/server';
+
+/** Goes back, or to the start where a deep link or a reload left nothing to go back to. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace(serverStore.getState().server ? '/' : '/welcome');
+}
+
+/** Returns a function that closes the modal and opens a `/repos/…` path in the tab beneath it. */
+export function useLeaveModalFor() {
+  const navigation = useNavigationContainerRef();
+  return (path: string) => {
+    // A plain replace would put a second set of tabs in the modal's place.
+    const root = navigation.getRootState().routes[0]?.state;
+    const tabs = root?.routes.find((route) => route.name === '(tabs)')?.state;
+    const tab = tabs?.routes[tabs.index ?? 0]?.name ?? '(dashboard)';
+    navigation.dispatch({ type: 'POP_TO_TOP', target: root?.key });
+    router.push(`/(tabs)/${tab}${path}` as Href, { withAnchor: true });
+  };
+}

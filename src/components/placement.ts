@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { size } from '@/styles';
+
+/** Where a screen is mounted, which decides its leading button and who keeps clear of the home bar. */
+export const PlacementContext = createContext<'page' | 'tab' | 'modal' | 'pane'>('page');
+
+export const useIsWide = () => useWindowDimensions().width >= size.wide;
+
+/** Centres content and stops it at a comfortable reading width. */
+export const readingColumn = { width: '100%', maxWidth: size.reading, alignSelf: 'center' } as const;

@@ -1,0 +1,79 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ComponentProps } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { describeFailure } from '@/locales/failures';
+import { radius, softOf, space, usePalette, type Hue } from '@/styles';
+import { Button } from './Button';
+import { Icon, type Glyph } from './Icon';
+import { Spinner } from './Spinner';
+import { t } from './strings';
+import { Text } from './Text';
+
+export function LoadingState() {
+  return (
+    <View style={styles.state}>
+      <Spinner large />
+    </View>
+  );
+}
+
+export interface EmptyStateProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  hue?: Hue;
+  action?: ComponentProps<typeof Button>;
+}
+
+export function EmptyState({ title, detail, icon = Inbox, hue = 'draft', action }: EmptyStateProps) {
+  const backgroundColor = usePalette()[softOf(hue)];
+  return (
+    <ScrollView
+      contentContainerStyle={styles.state}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={[styles.disc, { backgroundColor }]}>
+        <Icon glyph={icon} size={28} ink={hue} />
+      </View>
+      <View aria-live="polite" style={styles.words}>
+        <Text variant="header" centered>
+          {title}
+        </Text>
+        {detail ? (
+          <Text ink="muted" centered>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} />}
+    </ScrollView>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+  const { headline, detail } = describeFailure(error);
+  return (
+    <EmptyState
+      title={headline}
+      detail={detail}
+      icon={CircleAlert}
+      hue="closed"
+      action={onRetry && { label: t('retry'), kind: 'secondary', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: 56,
+  },
+  disc: { padding: space.row, borderRadius: radius.pill },
+  words: { gap: 6, maxWidth: 340 },
+});

@@ -1,0 +1,28 @@
+import { defineStrings } from '@/locales/defineStrings';
+
+export const t = defineStrings('components', {
+  back: 'Back',
+  dismiss: 'Dismiss',
+  refresh: 'Refresh',
+  refreshItem: 'Refresh item',
+  offline: 'Offline, showing saved data',
+  tokenRejected: 'Token invalid or revoked',
+  reenterToken: 'Re-enter token',
+  loading: 'Loading',
+  retry: 'Try again',
+  cancel: 'Cancel',
+  done: 'Done',
+  undo: 'Undo',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  clearFilters: 'Clear filters',
+  filterChoices: 'Filter choices',
+  noMatches: 'Nothing matches',
+  noChoices: 'Nothing to choose from',
+  reveal: 'Show what is typed',
+  conceal: 'Hide what is typed',
+  open: 'Open',
+  closed: 'Closed',
+  merged: 'Merged',
+  draft: 'Draft',
+});

@@ -1,0 +1,39 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { DialogHost } from '@/components/Dialog';
+import { NoteHost } from '@/components/NoteHost';
+import { queryClient } from '@/queries/client';
+import { fontFiles } from '@/styles/typography';
+import { ThemeRoot } from './ThemeRoot';
+
+/** The router supplies the safe area, and keeps the splash up until a navigator mounts. */
+export function AppProviders({ children }: { children: ReactNode }) {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  // A phone does not redraw text when a font arrives, and reads the bundled files in a moment.
+  if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeRoot>
+            {/* The whole app ends above the keyboard, so no screen has to make room for it. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+              <View style={styles.fill}>
+                {children}
+                <NoteHost />
+              </View>
+            </KeyboardAvoidingView>
+            <DialogHost />
+          </ThemeRoot>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

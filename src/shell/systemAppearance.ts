@@ -1,0 +1,7 @@
+import { Appearance } from 'react-native';
+import type { Scheme } from '@/styles';
+
+/** Makes what the system draws, such as the keyboard and share sheet, follow the preference. */
+export function applySystemAppearance(appearance: Scheme | 'system') {
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+}
