@@ -13,7 +13,7 @@ export const tamaguiConfig = createTamagui({
   shorthands,
   themes: { light: themeOf(palettes.light), dark: themeOf(palettes.dark) },
   // In development Tamagui insists on one key that sizes and radii share.
-  tokens: { space, size: { ...size, none: 0 }, radius: { ...radius, none: 0 }, zIndex: {} },
+  tokens: { space, size: { ...size, zero: 0 }, radius: { ...radius, zero: 0 }, zIndex: {} },
   fonts: {
     body: createFont({
       family: fonts.regular,
