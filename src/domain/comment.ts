@@ -1,4 +1,4 @@
-import { itemKey, type ItemRef } from './item';
+import type { Item } from './item';
 import type { Person } from './person';
 
 export interface Comment {
@@ -9,5 +9,23 @@ export interface Comment {
   updatedAt: string;
 }
 
+export interface Attachment {
+  uuid: string;
+  name: string;
+  size: number;
+}
+
+/** A change to one's own comment that is not saved yet. */
+export interface CommentEdit {
+  commentId: number;
+  /** The comment's text when the edit began. */
+  base: string;
+  text: string;
+}
+
+// Drafts go by the item's id, which outlasts a renamed repository.
+
 /** The draft under this key is the comment's text. */
-export const commentDraftKey = (item: ItemRef) => `comment:${itemKey(item)}`;
+export const commentDraftKey = ({ id }: Pick<Item, 'id'>) => `comment:${id}`;
+/** The draft under this key is a `CommentEdit`. */
+export const editDraftKey = ({ id }: Pick<Item, 'id'>) => `comment-edit:${id}`;

@@ -6,7 +6,10 @@ import { currentServer } from '@/stores/server';
 
 import { sendOnce } from '../sendOnce';
 
-export function postComment(item: ItemRef & { updatedAt?: string }, body: string): Promise<Comment> {
+export function postComment(
+  item: ItemRef & { id: number; updatedAt?: string },
+  body: string,
+): Promise<Comment> {
   return sendOnce({
     key: commentDraftKey(item),
     payload: body.trim(),

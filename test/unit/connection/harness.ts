@@ -45,7 +45,7 @@ export async function createWorld(forge: Forge) {
     home,
     away,
     addresses,
-    item: { repo: repo.fullName, number: issue.number },
+    item: { id: issue.id, repo: repo.fullName, number: issue.number },
     comments: async (number = issue.number) =>
       (await alice.get(`${repo.path}/issues/${number}/comments`)).map(({ body }) => body),
 
