@@ -83,27 +83,33 @@ interface EdgeButtonProps {
 function EdgeButton({ side, action, shown, ...handlers }: EdgeButtonProps) {
   const backgroundColor = usePalette()[action.blockedBy ? 'draft' : action.hue];
   return (
-    <Tap
-      {...handlers}
-      aria-label={action.label}
-      style={[styles.edge, styles[side], shown && [styles.shown, { backgroundColor }]]}
-    >
-      {shown && (
-        <View style={styles.face}>
-          <Icon glyph={action.icon} ink="onHue" />
-          <Text variant="tag" ink="onHue" centered maxFontSizeMultiplier={1.3}>
-            {action.caption}
-          </Text>
-        </View>
-      )}
-    </Tap>
+    <>
+      {shown && <View style={[styles.ground, { backgroundColor }]} />}
+      <Tap {...handlers} aria-label={action.label} style={[styles.edge, styles[side]]}>
+        {shown && (
+          <>
+            <Icon glyph={action.icon} ink="onHue" />
+            <Text variant="tag" ink="onHue" centered maxFontSizeMultiplier={1.3}>
+              {action.caption}
+            </Text>
+          </>
+        )}
+      </Tap>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', borderRadius: radius.card },
-  left: { left: 0, width: BUTTON_WIDTH, alignItems: 'flex-start' },
-  right: { right: 0, width: BUTTON_WIDTH, alignItems: 'flex-end' },
-  shown: { width: '100%' },
-  face: { width: BUTTON_WIDTH, alignItems: 'center', gap: 2 },
+  ground: { position: 'absolute', inset: 0, borderRadius: radius.card },
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: BUTTON_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  left: { left: 0 },
+  right: { right: 0 },
 });

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typeScale, usePalette, type Ink, type TextVariant } from '@/styles';
+import { defineStyles, typeScale, type Ink, type TextVariant } from '@/styles';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -10,12 +10,16 @@ interface Props extends TextProps {
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({ base: { flexShrink: 1 }, centered: { textAlign: 'center' } });
 
+const useInks = defineStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([ink, color]) => [ink, { color }])),
+);
+
 export function Text({ variant = 'body', ink = 'text', centered, style, ...rest }: Props) {
-  const color = usePalette()[ink];
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
-      style={[styles.base, variants[variant], centered && styles.centered, { color }, style]}
+      style={[styles.base, variants[variant], centered && styles.centered, inks[ink], style]}
     />
   );
 }

@@ -17,6 +17,7 @@ export interface SwipeAction {
 }
 
 export type Side = 'left' | 'right';
+type Movement = { translationX: number };
 type Actions = Partial<Record<Side, SwipeAction | null>>;
 
 /** A short swipe uncovers the button; a long one presses it. */
@@ -64,20 +65,18 @@ export function createSwipe(onUncover: (side: Side | null) => void) {
     onUncover(null);
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-14, 14])
-    .failOffsetY([-12, 12])
-    .onStart(() => {
+  // Handlers written inside the gesture's chain would become worklets, each with its own copy of the state.
+  const drag = {
+    start() {
       dragging = moved = true;
-    })
-    .onUpdate(({ translationX }) => {
+    },
+    move({ translationX }: Movement) {
       if (!dragging) return;
       const x = reach(translationX);
       shift.setValue(x);
       if (x !== 0) onUncover(sideAt(x));
-    })
-    .onEnd(({ translationX }, completed) => {
+    },
+    end({ translationX }: Movement, completed: boolean) {
       const x = completed && dragging ? reach(translationX) : 0;
       dragging = false;
       if (Math.abs(x) < PRESS_DISTANCE) {
@@ -86,7 +85,15 @@ export function createSwipe(onUncover: (side: Side | null) => void) {
       }
       if (onPhone) void impactAsync();
       press(sideAt(x));
-    });
+    },
+  };
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-14, 14])
+    .failOffsetY([-12, 12])
+    .onStart(drag.start)
+    .onUpdate(drag.move)
+    .onEnd(drag.end);
 
   function setActions(next: Actions) {
     actions = next;
