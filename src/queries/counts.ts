@@ -1,18 +1,15 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { countOpenItems, countUnread } from '@/api/counts';
+import { countUnread } from '@/api/counts';
 import { searchRepositories } from '@/api/repositories';
 import type { ItemKind } from '@/domain/item';
 import { currentServer } from '@/stores/server';
 
+import { itemCountQuery, useLiveCount } from './itemCounts';
 import { callOptions } from './prefetch';
 import { useForgeQuery } from './useForgeQuery';
 
-export const openCountQuery = (kind: ItemKind) =>
-  queryOptions({
-    queryKey: ['count', kind],
-    queryFn: (context) => countOpenItems(kind, callOptions(context)),
-  });
+export const openCountQuery = (kind: ItemKind) => itemCountQuery({ kind, state: 'open' });
 
 export const unreadCountQuery = queryOptions({
   queryKey: ['count', 'unread'],
@@ -28,6 +25,7 @@ export const repositoryCountQuery = queryOptions({
 });
 
 /** Each count is undefined until it is known. */
-export const useOpenCount = (kind: ItemKind) => useForgeQuery(openCountQuery(kind)).data;
+export const useOpenCount = (kind: ItemKind) =>
+  useLiveCount({ kind, state: 'open' }, useForgeQuery(openCountQuery(kind)));
 export const useRepositoryCount = () => useForgeQuery(repositoryCountQuery).data;
 export const useUnreadCount = () => useQuery(unreadCountQuery).data;
