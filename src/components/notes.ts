@@ -24,8 +24,17 @@ export function showNote(text: string, { detail, failed, action }: NoteOptions =
   }
 }
 
-export const showUndoNote = (text: string, undo: () => void) =>
+let offeredUndo: (() => void) | undefined;
+
+export function showUndoNote(text: string, undo: () => void) {
+  offeredUndo = undo;
   showNote(text, { action: { label: t('undo'), onPress: undo } });
+}
+
+/** Takes down the note of a change that failed, unless a later change has replaced it. */
+export function withdrawUndoNote(undo: () => void) {
+  if (offeredUndo === undo) toast.dismiss('action');
+}
 
 export function showFailure(error: unknown) {
   const { headline, detail } = describeFailure(error);
