@@ -62,7 +62,7 @@ export async function removeFallback(): Promise<void> {
 }
 
 /** Probes each address, gives a disabled one another chance, and reads the account and its scopes anew. */
-export async function testAgain(onResult: (endpoint: Endpoint, result: ProbeResult) => void): Promise<void> {
+export async function testAgain(onResult: (url: string, result: ProbeResult) => void): Promise<void> {
   const { secrets } = await openSession();
   const testing = configuredAddresses(currentServer(), secrets.headers).map(async (address) => {
     const result = await probe(address);
@@ -70,7 +70,7 @@ export async function testAgain(onResult: (endpoint: Endpoint, result: ProbeResu
       const found = await trustOf(address, secrets.token);
       updateServer(({ trust }) => ({ trust: { ...trust, [address.endpoint]: found } }));
     }
-    onResult(address.endpoint, result);
+    onResult(address.url, result);
   });
   await Promise.all(testing);
   await reconnect();

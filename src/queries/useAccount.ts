@@ -9,6 +9,8 @@ import { serverStore } from '@/stores/server';
 // Signed-in screens draw once more while they are being removed.
 const nobody: Person = { id: 0, login: '', avatarPath: null };
 
+export const useServer = () => useStore(serverStore, ({ server }) => server);
+
 export const useMe = () => useStore(serverStore, ({ server }) => server?.user ?? nobody);
 
 export const useIsOffline = () => useStore(linkStore, (link) => link.offline);

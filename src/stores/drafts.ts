@@ -48,6 +48,9 @@ export const readDraft = <Value>(key: string) => draftsStore.getState()[key]?.va
 export const saveDraft = (key: string, value: unknown) => change(key, { value });
 export const clearDraft = (key: string) => change(key, { value: undefined, attempt: undefined });
 
+export const countDrafts = () =>
+  Object.values(draftsStore.getState()).filter((draft) => draft?.value !== undefined).length;
+
 export const readAttempt = (key: string) => draftsStore.getState()[key]?.attempt;
 export const saveAttempt = (key: string, attempt: Attempt | undefined) => change(key, { attempt });
 
