@@ -1,5 +1,1 @@
-import { Screen } from '@/components';
-
-export default function SetupRoute() {
-  return <Screen title="Setup" />;
-}
+export { SetupScreen as default } from '@/features/setup';

@@ -1,5 +1,1 @@
-import { Screen } from '@/components';
-
-export default function WelcomeRoute() {
-  return <Screen title="Welcome" root />;
-}
+export { WelcomeScreen as default } from '@/features/setup';

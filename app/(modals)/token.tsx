@@ -1,5 +1,1 @@
-import { Screen } from '@/components';
-
-export default function TokenRoute() {
-  return <Screen title="Re-enter token" hideBars />;
-}
+export { ReenterTokenScreen as default } from '@/features/setup';

@@ -8,12 +8,14 @@ import { defineStyles, fonts, radius } from '@/styles';
 interface Props {
   person: Pick<Person, 'login' | 'avatarPath'>;
   size?: number;
+  /** The address to load from, before any server is saved. */
+  base?: string;
 }
 
 /** The initial shows until the picture covers it, and stays if the picture fails. */
-export const Avatar = memo(function Avatar({ person, size = 24 }: Props) {
+export const Avatar = memo(function Avatar({ person, size = 24, base }: Props) {
   const styles = useStyles();
-  const source = useAvatarSource(person.avatarPath);
+  const source = useAvatarSource(person.avatarPath, base);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.48 }]}>

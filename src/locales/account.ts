@@ -11,4 +11,7 @@ export const accountText = defineStrings('account', {
   mismatchDetail: '{{url}} is disabled until it opens the same account.',
 });
 
-export const describeMismatch = (url: string) => ({ title: accountText('mismatch'), detail: accountText('mismatchDetail', { url }) });
+export const describeMismatch = (url: string) => ({
+  title: accountText('mismatch'),
+  detail: accountText('mismatchDetail', { url }),
+});

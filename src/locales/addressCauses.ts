@@ -5,7 +5,8 @@ const causes = {
   noAnswer: 'No answer within 5 seconds. Check the address, your network and your VPN.',
   refused: 'The connection was refused. Check the port, and that the forge is running.',
   unknownHost: 'No host has this name. Check the spelling, and whether it needs your VPN.',
-  certificate: "This device does not trust the server's certificate. Install its certificate authority first.",
+  certificate:
+    "This device does not trust the server's certificate. Install its certificate authority first.",
   noConnection: 'The connection failed. Check the address and port, your network and your VPN.',
   gateway: 'A proxy answered, but the forge behind it did not.',
   signInProxy: 'A sign-in proxy is in the way. Over https, add the extra header that it asks for.',
@@ -19,7 +20,13 @@ const t = defineStrings('addressCauses', { ...causes, unsupported: 'Not a suppor
 const unsupported: (keyof typeof causes)[] = ['notForge', 'hiddenFromBrowser', 'signInProxy', 'redirect'];
 
 /** Why an address did not answer like a forge. */
-export function describeCause({ cause, location = '' }: { cause: keyof typeof causes; location?: string }): FailureWords {
+export function describeCause({
+  cause,
+  location = '',
+}: {
+  cause: keyof typeof causes;
+  location?: string;
+}): FailureWords {
   const headline = unsupported.includes(cause) ? t('unsupported') : failureText('offline');
   return { headline, detail: t(cause, { location }) };
 }

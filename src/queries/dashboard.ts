@@ -16,4 +16,6 @@ const activityQuery = queryOptions({
 export const useLatestActivity = () => useForgeQuery(activityQuery);
 
 export const refreshDashboard = () =>
-  Promise.all([['count'], activityQuery.queryKey].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  Promise.all(
+    [['count'], activityQuery.queryKey].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );

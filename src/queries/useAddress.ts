@@ -4,8 +4,11 @@ import { useStore } from 'zustand';
 import { activeBase, activeUrl } from '@/connection/addresses';
 import { serverStore } from '@/stores/server';
 
-export function useAvatarSource(path: string | null | undefined): { uri: string } | null {
-  const base = useStore(serverStore, ({ server }) => server && activeBase(server));
+export function useAvatarSource(
+  path: string | null | undefined,
+  unsavedBase?: string,
+): { uri: string } | null {
+  const base = useStore(serverStore, ({ server }) => (server ? activeBase(server) : unsavedBase));
   return base && path ? { uri: base + path } : null;
 }
 

@@ -5,6 +5,7 @@ import { PlacementContext } from '@/components/placement';
 import { outOfSight } from './stacks';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
+import { useConnection } from './useConnection';
 
 type LayoutProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0];
 
@@ -12,8 +13,10 @@ type LayoutProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>
 const WARM_UP_MS = 400;
 
 export function MainTabs() {
+  // Another account starts with new screens, so that nothing of the last one stays in view.
+  const serverId = useConnection();
   return (
-    <Tabs layout={(props) => <TabScenes {...props} />}>
+    <Tabs layout={(props) => <TabScenes key={serverId} {...props} />}>
       {tabs.map(({ group }) => (
         <Tabs.Screen key={group} name={group} />
       ))}

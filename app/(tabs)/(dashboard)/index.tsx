@@ -1,5 +1,7 @@
-import { Screen } from '@/components';
+import { router } from 'expo-router';
+
+import { DashboardScreen } from '@/features/dashboard';
 
 export default function DashboardRoute() {
-  return <Screen title="Dashboard" root />;
+  return <DashboardScreen onOpenList={(list) => router.navigate(`/${list}`)} />;
 }

@@ -1,5 +1,5 @@
-import { Screen } from '@/components';
+import { SettingsScreen } from '@/features/settings';
 
 export default function SettingsRoute() {
-  return <Screen title="Settings" root />;
+  return <SettingsScreen />;
 }

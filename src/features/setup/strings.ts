@@ -76,6 +76,7 @@ export const t = defineStrings('setup', {
 
   reenterTitle: 'Re-enter token',
   otherUserTitle: 'Switch to {{login}}?',
-  otherUserMessage: 'This token is for another account. The saved data and drafts of {{current}} will be erased.',
+  otherUserMessage:
+    'This token is for another account. The saved data and drafts of {{current}} will be erased.',
   otherUserConfirm: 'Erase and switch',
 });

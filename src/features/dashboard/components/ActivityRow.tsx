@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { Avatar, Card, Text } from '@/components';
 import type { Activity } from '@/domain/activity';
 import { routeTo } from '@/domain/target';
-import { timeAgo } from '@/locales/time';
+import { relativeTime } from '@/locales/time';
 
 import { actions, actionText } from '../strings';
 
@@ -12,7 +12,10 @@ const isKnown = (action: string): action is keyof typeof actions => Object.hasOw
 
 function whatHappened({ action, ref, commits, target }: Activity): string {
   if (action === 'commit_repo' && commits > 0) return actionText('pushed', { count: commits, ref });
-  return actionText(isKnown(action) ? action : 'unknown', { ref, number: target.type === 'item' ? target.number : '' });
+  return actionText(isKnown(action) ? action : 'unknown', {
+    ref,
+    number: target.type === 'item' ? target.number : '',
+  });
 }
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: Activity }) {
@@ -24,7 +27,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
       </Text>
       {summary ? <Text numberOfLines={1}>{summary}</Text> : null}
       <Text variant="caption" ink="muted" numberOfLines={1}>
-        {`${repo} • ${timeAgo(createdAt)}`}
+        {`${repo} • ${relativeTime(createdAt)}`}
       </Text>
     </Card>
   );

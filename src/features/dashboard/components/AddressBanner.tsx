@@ -30,7 +30,11 @@ export function AddressBanner() {
         </View>
         {!offline && (
           <View>
-            <Pill text={accountText(activeEndpoint)} hue="accent" icon={activeEndpoint === 'primary' ? House : Globe} />
+            <Pill
+              text={accountText(activeEndpoint)}
+              hue="accent"
+              icon={activeEndpoint === 'primary' ? House : Globe}
+            />
           </View>
         )}
       </View>

@@ -46,7 +46,9 @@ function LatestActivity() {
   return (
     <>
       {error && !explained && <FailureNotice error={error} onRetry={refreshDashboard} />}
-      {data.length === 0 && <EmptyState icon={History} title={t('noActivity')} detail={t('noActivityDetail')} />}
+      {data.length === 0 && (
+        <EmptyState icon={History} title={t('noActivity')} detail={t('noActivityDetail')} />
+      )}
       {data.map((activity) => (
         <ActivityRow key={activity.id} activity={activity} />
       ))}

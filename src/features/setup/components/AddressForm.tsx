@@ -39,7 +39,11 @@ export function AddressForm(props: Props) {
   const [failure, setFailure] = useState<Extract<Finding, { ok: false }> | null>(null);
 
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.(structuredClone(values)) }),
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChange?.(structuredClone(values)),
+      }),
     [subscribe, onChange],
   );
 
@@ -96,7 +100,10 @@ export function AddressForm(props: Props) {
       {failure && props.mayKeep && (
         <Notice
           title={t('keepHint')}
-          action={{ label: t('keep'), onPress: () => void form.handleSubmit(() => choose(failure.url, false))() }}
+          action={{
+            label: t('keep'),
+            onPress: () => void form.handleSubmit(() => choose(failure.url, false))(),
+          }}
         />
       )}
       {props.children}

@@ -7,7 +7,9 @@ import { space } from '@/styles';
 import { t } from '../strings';
 import type { ChosenAddress } from './AddressForm';
 
-export const PlainHttpWarning = () => <Notice tone="warning" title={t('plainHttp')} detail={t('plainHttpDetail')} />;
+export const PlainHttpWarning = () => (
+  <Notice tone="warning" title={t('plainHttp')} detail={t('plainHttpDetail')} />
+);
 
 function outcomeOf({ answered, version }: ChosenAddress): string {
   if (!answered) return t('keptUnanswered');

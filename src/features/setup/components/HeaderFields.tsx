@@ -20,7 +20,8 @@ export interface AddressValues {
 }
 
 const blank = { name: '', value: '' };
-const verdict = (problem: HeaderProblem | null) => !problem || t(`header.${problem}`, { limit: MAX_SECRET_LENGTH });
+const verdict = (problem: HeaderProblem | null) =>
+  !problem || t(`header.${problem}`, { limit: MAX_SECRET_LENGTH });
 
 export function HeaderFields({ control }: { control: Control<AddressValues> }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'headers' });
@@ -33,7 +34,9 @@ export function HeaderFields({ control }: { control: Control<AddressValues> }) {
             name={`headers.${index}.name`}
             label={t('headerName')}
             verbatim
-            rules={{ validate: (_, { headers }) => verdict(headerNameProblem(headers[index] ?? blank, headers)) }}
+            rules={{
+              validate: (_, { headers }) => verdict(headerNameProblem(headers[index] ?? blank, headers)),
+            }}
           />
           <Field
             control={control}

@@ -62,10 +62,18 @@ export function TokenForm({ forgeUrl, check, onChecked, save }: Props) {
       />
       {checked && <AccountCard account={checked.account} base={checked.via.url} />}
       {missing ? (
-        <Notice tone="warning" title={t('missingScopes', { scopes: missing })} detail={t('missingScopesDetail')} />
+        <Notice
+          tone="warning"
+          title={t('missingScopes', { scopes: missing })}
+          detail={t('missingScopesDetail')}
+        />
       ) : null}
       {error ? <FailureNotice error={error} /> : null}
-      <Button label={t(checked ? 'save' : 'checkToken')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button
+        label={t(checked ? 'save' : 'checkToken')}
+        busy={form.formState.isSubmitting}
+        onPress={submit}
+      />
       {!checked && (
         <RowGroup
           title={t('scopesTitle')}

@@ -1,6 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import { Button, ErrorState, FormBody, goBack, LoadingState, Notice, Screen, showFailure } from '@/components';
+import {
+  Button,
+  ErrorState,
+  FormBody,
+  goBack,
+  LoadingState,
+  Notice,
+  Screen,
+  showFailure,
+} from '@/components';
 import { removeFallback, saveAddress, savedHeadersOf, type EditOutcome } from '@/connection/editServer';
 import { urlOf, type Endpoint, type ExtraHeaders } from '@/domain/server';
 import { accountText } from '@/locales/account';

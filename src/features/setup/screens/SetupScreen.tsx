@@ -38,7 +38,12 @@ export function SetupScreen() {
   }, []);
 
   return (
-    <Screen title={t(`${step}Title`)} subtitle={t('step', { step: answers.length + 1 })} onLeave={stepBack} hideBars>
+    <Screen
+      title={t(`${step}Title`)}
+      subtitle={t('step', { step: answers.length + 1 })}
+      onLeave={stepBack}
+      hideBars
+    >
       <FormBody key={step}>
         {addresses.length > 0 && <ChosenAddresses addresses={addresses} />}
         {addresses

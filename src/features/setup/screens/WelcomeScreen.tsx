@@ -52,7 +52,12 @@ export function WelcomeScreen() {
 const useStyles = defineStyles((palette) => ({
   page: { flexGrow: 1, justifyContent: 'center', gap: space.xl, paddingHorizontal: space.sm },
   pitch: { gap: space.md, marginBottom: space.md },
-  mark: { alignSelf: 'flex-start', padding: space.lg, borderRadius: radius.card, backgroundColor: palette.accent },
+  mark: {
+    alignSelf: 'flex-start',
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.accent,
+  },
   promise: { flexDirection: 'row', gap: space.lg },
   words: { flex: 1, gap: 2 },
 }));
