@@ -5,5 +5,6 @@ export { faults, startRelay } from '../../relay/relay';
 export { expectAccessible } from './accessibility';
 export { connect } from './connect';
 export { test } from './fixtures';
-export { button, field, htmlFrame } from './locators';
+export { button, field, htmlFrame, shown } from './locators';
+export { storedText } from './storage';
 export { longPress, swipe } from './touch';

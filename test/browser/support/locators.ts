@@ -10,3 +10,7 @@ export const field = (within: Page | Locator, name: string) =>
 
 /** The sandboxed frame that shows Markdown, code or a diff on the screen in front. */
 export const htmlFrame = (page: Page) => page.locator('iframe:visible').last().contentFrame();
+
+/** Visible text that is exactly this, or matches the pattern. */
+export const shown = (within: Page | Locator, text: string | RegExp) =>
+  within.getByText(text, { exact: true }).filter({ visible: true });
