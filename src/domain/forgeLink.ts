@@ -132,7 +132,8 @@ export function mediaAt(path: string): ForgeMedia | undefined {
   if (!repo) return undefined;
   const inRepo = rest.map(decodeSegment).join('/');
   if ((section === 'releases' && rest[0] === 'download') || (section === 'wiki' && rest[0] === 'raw')) {
-    return { path: `/${repo}/${section}/${encodePath(inRepo)}`, isPrivate: true };
+    // The wiki's route ignores tokens.
+    return { path: `/${repo}/${section}/${encodePath(inRepo)}`, isPrivate: section === 'releases' };
   }
   const file = fileAt(rest);
   if (!['raw', 'media', 'src'].includes(section ?? '') || !file.path) return undefined;

@@ -42,13 +42,8 @@ function addSyntax(parser: MarkdownIt): void {
     for (const { children } of state.tokens) if (children) shortenItemLinks(children, contextOf(state.env));
     linkReferences(state, contextOf(state.env));
   });
-  // "main.rs" and "setup.py" are files far more often than hosts; only "www." links without a scheme.
+  // "main.rs" and "setup.py" are files far more often than hosts, so a bare link needs its scheme.
   parser.linkify.set({ fuzzyLink: false });
-  parser.linkify.add('www.', {
-    validate: (text, at) =>
-      /^[\w-]+(?:\.[\w-]+)+(?:\/[^\s<]*[\w/])?/.exec(text.slice(at, at + 2048))?.[0].length ?? 0,
-    normalize: (match) => void (match.url = `http://${match.url}`),
-  });
 }
 
 function addRenderers({ renderer, options, utils }: MarkdownIt): void {

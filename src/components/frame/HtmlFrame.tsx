@@ -31,11 +31,11 @@ export type HtmlFrameProps = FrameEvents & {
   ground?: Ink;
 };
 
-function themeCss(palette: Palette, scheme: Scheme, fontScale: number): string {
+function themeCss(palette: Palette, ground: Ink, scheme: Scheme, fontScale: number): string {
   const variables = Object.entries(palette).map(
     ([name, colour]) => `--${name.replace(/[A-Z]/g, '-$&').toLowerCase()}:${colour}`,
   );
-  return `html{${variables.join(';')};font-size:${16 * fontScale}px}body{color-scheme:${scheme}}`;
+  return `html{${variables.join(';')};background:${palette[ground]};font-size:${16 * fontScale}px}body{color-scheme:${scheme}}`;
 }
 
 /** One web view for a whole thread, README, file or diff. It fills its parent and scrolls by itself. */
@@ -60,10 +60,10 @@ export function HtmlFrame({
       title,
       canRefresh,
       lang: t('lang'),
-      css: themeCss(palette, scheme, fontScale) + css,
+      css: themeCss(palette, ground, scheme, fontScale) + css,
       labels: { loadImage: t('loadImage'), retryImage: t('retryImage'), scroller: t('scroller') },
     }),
-    [title, canRefresh, palette, scheme, fontScale, css],
+    [title, canRefresh, palette, ground, scheme, fontScale, css],
   );
 
   useLayoutEffect(() => link.listen(events));
@@ -72,7 +72,7 @@ export function HtmlFrame({
   useEffect(() => () => link.feed.pause(), [link]);
   useImperativeHandle(ref, () => ({ scrollTo: link.scrollTo }), [link]);
 
-  // The page is transparent, so this ground shows from the first frame and follows the scheme at once.
+  // The page is transparent until it has its colours, so there is never a white flash.
   return (
     <View style={[styles.fill, { backgroundColor: palette[ground] }]}>
       <Surface ref={attach} shell={shell} title={title} dark={scheme === 'dark'} onMessage={link.receive} />
