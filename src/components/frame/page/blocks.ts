@@ -2,7 +2,7 @@ import type { BlockHtml, OutlineEntry } from '../protocol';
 import { labels, tell } from './bridge';
 import { colourWhenNear } from './colours';
 import { loadWhenNear } from './images';
-import { blocksBetween, holdAtTop, keepingPlace, main } from './place';
+import { blocksBetween, holdAtTop, isHidden, keepingPlace, main } from './place';
 
 type Block = {
   element: HTMLElement;
@@ -139,10 +139,9 @@ function releaseFar(screen: number): void {
 }
 
 export function reviewScreen(): void {
+  if (isHidden()) return;
   const screen = window.innerHeight;
   if (scrolled !== window.scrollY > 0) tell({ type: 'scrolled', scrolled: (scrolled = !scrolled) });
-  // A frame on a hidden screen has no layout, and every block would seem to be in view.
-  if (screen === 0 || main.offsetWidth === 0) return;
   const visible = blocksBetween(0, screen - 1).map(keyOf);
   const last = visible.at(-1);
   const allDrawn = visible.every((key) => blocks.get(key)?.drawn !== undefined);

@@ -40,7 +40,6 @@ listen(handle);
 watchTaps();
 watchPull();
 watchPlace(() => setTimeout(reviewScreen));
-window.addEventListener('resize', reviewScreen);
 window.addEventListener('scroll', () => {
   markPlace();
   reviewScreen();

@@ -9,6 +9,12 @@ let marks: Mark[] = [];
 /** An element held at the top of the screen until the reader moves, and the offset at which it was left. */
 let pin: { element: Element; scrollY: number } | undefined;
 
+let markedScrollY = 0;
+let wasHidden = false;
+
+/** Under another screen, a frame has no layout and may lose its scroll offset. */
+export const isHidden = () => window.innerHeight === 0 || main.offsetWidth === 0;
+
 const topOf = (element: Element) => element.getBoundingClientRect().top + window.scrollY;
 
 /** The position among some stacked elements of the first that reaches below `y` on the screen. */
@@ -29,6 +35,9 @@ export function blocksBetween(top: number, bottom: number): HTMLElement[] {
 }
 
 export function markPlace(): void {
+  wasHidden ||= isHidden();
+  if (wasHidden) return;
+  markedScrollY = window.scrollY;
   if (pin && Math.abs(window.scrollY - pin.scrollY) > 1) pin = undefined;
   const visible = window.scrollY > 0 ? blocksBetween(0, window.innerHeight) : [];
   const drawn = visible.filter((block) => block.firstChild);
@@ -38,7 +47,10 @@ export function markPlace(): void {
   marks = elements.map((element) => ({ element, top: topOf(element) }));
 }
 
-function restorePlace(from: number): void {
+function restorePlace(scrollY: number): void {
+  const from = wasHidden ? markedScrollY : scrollY;
+  wasHidden = isHidden();
+  if (wasHidden) return;
   if (pin?.element.isConnected) {
     window.scrollTo(window.scrollX, topOf(pin.element));
     pin.scrollY = window.scrollY;
@@ -64,10 +76,12 @@ export function holdAtTop(element: Element): void {
 
 export function watchPlace(onResize: () => void): void {
   // Pictures that decode late, rotation and the keyboard move things with no message from the app.
-  new ResizeObserver(() => {
+  const settle = () => {
     restorePlace(window.scrollY);
     onResize();
-  }).observe(main);
+  };
+  new ResizeObserver(settle).observe(main);
+  window.addEventListener('resize', settle);
   for (const type of ['pointerdown', 'wheel', 'keydown']) {
     window.addEventListener(type, () => (pin = undefined), { passive: true });
   }
