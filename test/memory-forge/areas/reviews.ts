@@ -8,6 +8,8 @@ const feedTypes: Record<string, string> = {
   COMMENT: 'comment_pull',
 };
 
+const isVerdict = (state: string) => state === 'APPROVED' || state === 'REQUEST_CHANGES';
+
 /** Each reviewer's newest request or verdict, by reviewer. A request stays listed after it is answered. */
 export const standings = (pull: Pull) =>
   new Map<Wire, string>(
@@ -61,15 +63,15 @@ function submit(call: Call) {
   const comments: Wire[] = call.body.comments ?? [];
   // Any other event, such as APPROVE, leaves a pending draft.
   const state = event in feedTypes ? event : 'PENDING';
-  const isVerdict = state === 'APPROVED' || state === 'REQUEST_CHANGES';
 
-  if (isVerdict && issue.user === me)
+  if (isVerdict(state) && issue.user === me)
     refuse(422, `${state === 'APPROVED' ? 'approve' : 'reject'} your own pull is not allowed`);
   if (!body.trim() && state === 'COMMENT' && comments.length === 0)
     refuse(422, 'review event COMMENT requires a body or a comment');
   if (!body.trim() && state !== 'APPROVED' && state !== 'COMMENT')
     refuse(422, `review event ${event} requires a body`);
-  if (isVerdict && issue.state === 'closed') refuse(422, "can't submit review for a closed or merged PR");
+  if (isVerdict(state) && issue.state === 'closed')
+    refuse(422, "can't submit review for a closed or merged PR");
   if (!repo.commits.has(commit_id)) refuse(500, '');
 
   const own = pull.reviews.filter((row) => row.user === me);
@@ -91,8 +93,8 @@ function submit(call: Call) {
       updated_at: store.now(),
     });
   }
-  if (isVerdict) {
-    for (const earlier of own) earlier.dismissed = earlier !== review && earlier.state !== 'COMMENT';
+  if (isVerdict(state)) {
+    for (const earlier of own) earlier.dismissed = earlier !== review && isVerdict(earlier.state);
   }
   addToTimeline(call, issue, 'review', { body, review_id: review.id });
   if (state !== 'PENDING') announce(call, issue, feedTypes[state], body);
