@@ -25,6 +25,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** Hears how much arrives, so that prefetching can keep to its budget. */
   onBytes?: (bytes: number) => void;
+  /** For text and bytes: gets the body piece by piece. A try on the other address starts again at offset 0. */
+  onChunk?: (chunk: Uint8Array, offset: number) => Promise<void>;
   /** Used in place of the signed-in client, by setup. */
   client?: Client;
 }

@@ -3,16 +3,19 @@ import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse 
 import { deviceFetch, type DeviceRequest, type DeviceResponse } from '@/device/fetch';
 import { ForgeError } from '@/domain/failure';
 
+import type { CallOptions } from './call';
+
 export interface BodyReading {
   /** Reads the body as bytes, and stops the download past this size. Without it the body is text. */
   maxBytes?: number;
   /** Called at each sign of life. */
   onProgress?: (bytes: number) => void;
+  onChunk?: CallOptions['onChunk'];
 }
 
 export type RawReply = AxiosResponse<string | Uint8Array>;
 
-async function readBytes(response: DeviceResponse, maxBytes: number, onProgress: BodyReading['onProgress']) {
+async function readBytes(response: DeviceResponse, maxBytes: number, { onProgress, onChunk }: BodyReading) {
   const chunks: Uint8Array[] = [];
   const declared = Number(response.headers.get('content-length'));
   const reader = response.body?.getReader();
@@ -25,8 +28,12 @@ async function readBytes(response: DeviceResponse, maxBytes: number, onProgress:
     const { done, value } = await reader.read();
     if (done) break;
     chunks.push(value);
-    size += value.length;
     onProgress?.(value.length);
+    await onChunk?.(value, size).catch((error: unknown) => {
+      reader.cancel().catch(() => undefined);
+      throw error;
+    });
+    size += value.length;
   }
   const bytes = new Uint8Array(size);
   chunks.reduce((offset, chunk) => (bytes.set(chunk, offset), offset + chunk.length), 0);
@@ -39,7 +46,7 @@ async function readReply(url: string, init: DeviceRequest & BodyReading) {
   onProgress?.(0);
   // An error's body is a short message, whatever was asked for.
   const asBytes = maxBytes !== undefined && response.status < 300;
-  const data = asBytes ? await readBytes(response, maxBytes, onProgress) : await response.text();
+  const data = asBytes ? await readBytes(response, maxBytes, init) : await response.text();
   if (!asBytes) onProgress?.(data.length);
   return { status: response.status, headers: response.headers, text: async () => data };
 }
