@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/forge/programs';
 
@@ -7,6 +8,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/servers.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  workers: Math.max(2, availableParallelism() >> 1),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
