@@ -14,6 +14,7 @@ export interface StripAction {
   hue: Hue;
   onPress: () => void;
   busy?: boolean;
+  disabled?: boolean;
   blockedBy?: string | null;
 }
 
@@ -22,13 +23,13 @@ export function ActionStrip({ actions }: { actions: StripAction[] }) {
   return (
     <View>
       <View style={styles.strip}>
-        {actions.map(({ icon, label, caption = label, hue, onPress, busy, blockedBy }, index) => (
+        {actions.map(({ icon, label, caption = label, hue, onPress, busy, disabled, blockedBy }, index) => (
           <Tap
             key={index}
             aria-label={label}
             aria-busy={busy}
             accessibilityHint={blockedBy ?? undefined}
-            disabled={Boolean(blockedBy)}
+            disabled={Boolean(disabled || blockedBy)}
             style={styles.action}
             onPress={busy ? undefined : () => onPress()}
           >

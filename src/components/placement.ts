@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions, type ViewStyle } from 'react-native';
 import { size } from '@/styles';
 
 /** Where a screen is mounted, which decides its leading button and who keeps clear of the home bar. */
@@ -9,3 +9,6 @@ export const useIsWide = () => useWindowDimensions().width >= size.wide;
 
 /** Centres content and stops it at a comfortable reading width. */
 export const readingColumn = { width: '100%', maxWidth: size.reading, alignSelf: 'center' } as const;
+
+/** Out of sight but still laid out, so that a list keeps its rows and its place. */
+export const outOfSight = (Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0 }) as ViewStyle;

@@ -70,14 +70,28 @@ export function foldEvents(entries: readonly TimelineEntry[]): (TimelineEntry | 
   return rows;
 }
 
-/** Puts newer copies in their places and appends the rest. */
+/** Replaces entries with their newer copies, and puts new ones in order of time. */
 export function mergeEntries(
   held: readonly TimelineEntry[],
   newer: readonly TimelineEntry[],
 ): TimelineEntry[] {
-  return [...new Map([...held, ...newer].map((entry) => [entry.id, entry])).values()];
+  const merged = [...new Map([...held, ...newer].map((entry) => [entry.id, entry])).values()];
+  return merged.sort(
+    (one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt) || one.id - other.id,
+  );
 }
 
-/** The first comment or review by someone else after the entry that the reader last had on screen. */
-export const firstUnseen = (entries: readonly TimelineEntry[], seenId: number, readerId: number) =>
-  entries.find((entry) => entry.type !== 'event' && entry.id > seenId && entry.author.id !== readerId);
+/** How far a thread has been read, as ids of its entries. */
+export interface ReadMark {
+  /** The newest entry at the last visit. */
+  newest?: number;
+  /** The furthest entry that the reader scrolled to. */
+  reached?: number;
+}
+
+/** Where a reader stopped on the way down, or else the first words that others have added since. */
+export function firstUnseen(entries: readonly TimelineEntry[], mark: ReadMark, readerId: number) {
+  const seenId = mark.reached ?? mark.newest;
+  if (seenId === undefined) return undefined;
+  return entries.find((entry) => entry.type !== 'event' && entry.id > seenId && entry.author.id !== readerId);
+}

@@ -7,13 +7,19 @@ import { itemKey, type ItemRef } from '@/domain/item';
 import type { ItemDetail } from '@/domain/timeline';
 
 import { queryClient, savedQueries } from './client';
+import { noteItem } from './itemEdits';
 import { callOptions, prefetchOf, type Prefetch } from './prefetch';
 import { repositoryQuery } from './repository';
 
 export const itemDetailQuery = (ref: ItemRef) =>
   queryOptions({
     queryKey: ['thread', itemKey(ref), 'detail'],
-    queryFn: (context) => fetchItemDetail(ref, callOptions(context)),
+    async queryFn(context) {
+      const askedAt = Date.now();
+      const detail = await fetchItemDetail(ref, callOptions(context));
+      noteItem(detail.item, askedAt);
+      return detail;
+    },
   });
 
 export const timelineQuery = (ref: ItemRef) =>

@@ -1,8 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { startTransition, useCallback, useEffect, useState, type ComponentProps } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { PlacementContext } from '@/components/placement';
-import { outOfSight } from './stacks';
+import { outOfSight, PlacementContext } from '@/components/placement';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import { useConnection } from './useConnection';

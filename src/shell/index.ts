@@ -1,4 +1,5 @@
 export { AppProviders } from './AppProviders';
 export { UnknownRouteScreen } from './fallbackScreens';
+export { ItemPane, ItemRoute } from './ItemPane';
 export { MainTabs } from './MainTabs';
 export { ModalStack, RootStack, TabStack } from './stacks';

@@ -1,15 +1,12 @@
 import { Stack, useIsFocused, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { PlacementContext } from '@/components/placement';
+import { outOfSight, PlacementContext } from '@/components/placement';
 import { serverStore } from '@/stores/server';
 import { CrashedScreen } from './fallbackScreens';
 
 const inBrowser = Platform.OS === 'web';
-
-/** Out of sight but still laid out, so that a list keeps its rows and its place. */
-export const outOfSight = (inBrowser ? { visibility: 'hidden' } : { opacity: 0 }) as ViewStyle;
 
 function HiddenWhenCovered({ children }: { children: ReactNode }) {
   return <View style={[styles.fill, !useIsFocused() && outOfSight]}>{children}</View>;

@@ -42,13 +42,14 @@ export class BlockFeed {
         ({ key, version }, at) => key === this.blocks[at]?.key && version === this.blocks[at].version,
       );
     const opensElsewhere = openAt !== this.openAt;
+    const continues = this.pageState === 'showing' && blocks.some(({ key }) => this.byKey.has(key));
     this.blocks = blocks;
     this.byKey = new Map(blocks.map((block) => [block.key, block]));
     this.openAt = openAt;
     this.screenHeight = screenHeight;
     if (unchanged && !opensElsewhere) return;
     // Rendered while the page is still loading, the first screenful is ready when the page is.
-    this.opening = this.pageState === 'showing' ? [] : this.firstScreenful();
+    this.opening = continues ? [] : this.firstScreenful();
     if (this.pageState !== 'loading') this.sendOutline();
   }
 

@@ -90,6 +90,12 @@ export function scrollToBlock(key: string): boolean {
 }
 
 export function applyOutline(outline: OutlineEntry[], contents: BlockHtml[], openAt?: string): void {
+  // An outline that shares no block with the last is another text, such as the next thread.
+  if (!outline.some(([key]) => blocks.has(key))) {
+    main.replaceChildren();
+    window.scrollTo(0, 0);
+    hasOpened = false;
+  }
   const untouched = window.scrollY === 0;
   keepingPlace(() => {
     const previous = blocks;

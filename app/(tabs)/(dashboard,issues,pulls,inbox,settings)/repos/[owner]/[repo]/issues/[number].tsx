@@ -1,0 +1,5 @@
+import { ItemRoute } from '@/shell';
+
+export default function IssueRoute() {
+  return <ItemRoute kind="issue" />;
+}

@@ -1,0 +1,28 @@
+import { useCallback, useRef, useState } from 'react';
+import type { Item } from '@/domain/item';
+
+/** Folding gives the page more room, which may bring it back to its top within this time. */
+const REBOUND_MS = 400;
+
+const factsOf = ({ id, title, labels, assignees, milestone }: Item) =>
+  JSON.stringify([id, title, labels, assignees, milestone]);
+
+/** Whether the header is folded: from when the thread is scrolled until it is back at its top, or changes. */
+export function useFolding(item: Item | undefined) {
+  const [folded, setFolded] = useState(false);
+  const foldedAt = useRef(0);
+
+  const facts = item && factsOf(item);
+  const [shownFacts, setShownFacts] = useState(facts);
+  if (facts !== shownFacts) {
+    setShownFacts(facts);
+    setFolded(false);
+  }
+
+  const onScrolled = useCallback((scrolled: boolean) => {
+    if (scrolled) foldedAt.current = Date.now();
+    if (scrolled || Date.now() - foldedAt.current > REBOUND_MS) setFolded(scrolled);
+  }, []);
+
+  return { folded, setFolded, onScrolled };
+}

@@ -1,0 +1,3 @@
+export type { ItemExtras } from './extras';
+export { useThreadItem } from './hooks/useThread';
+export { ItemScreen, type ItemScreenProps } from './screens/ItemScreen';
