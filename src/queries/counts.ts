@@ -6,6 +6,7 @@ import type { ItemKind } from '@/domain/item';
 import { currentServer } from '@/stores/server';
 
 import { itemCountQuery, useLiveCount } from './itemCounts';
+import { afterInboxWrites } from './inboxWrites';
 import { callOptions } from './prefetch';
 import { useForgeQuery } from './useForgeQuery';
 
@@ -13,7 +14,7 @@ export const openCountQuery = (kind: ItemKind) => itemCountQuery({ kind, state: 
 
 export const unreadCountQuery = queryOptions({
   queryKey: ['count', 'unread'],
-  queryFn: (context) => countUnread(callOptions(context)),
+  queryFn: (context) => afterInboxWrites(() => countUnread(callOptions(context))),
 });
 
 export const repositoryCountQuery = queryOptions({
