@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { startTransition, useCallback, useEffect, useState, type ComponentProps } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { FrameWarmer } from '@/components/frame';
 import { outOfSight, PlacementContext } from '@/components/placement';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
@@ -72,6 +73,7 @@ function TabScenes({ state, descriptors, navigation }: LayoutProps) {
         })}
       </View>
       <TabBar current={current} onPress={press} />
+      <FrameWarmer />
     </PlacementContext>
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { warmMarkdown } from '@/markup/markdown';
 import { shellDocument } from './shell';
 import { t } from './strings';
@@ -19,7 +19,8 @@ export function FrameWarmer() {
   useEffect(() => {
     const timer = setTimeout(() => {
       warmMarkdown();
-      setShell(shellDocument(randomUUID()));
+      // A browser has no web view to start.
+      if (Platform.OS !== 'web') setShell(shellDocument(randomUUID()));
     }, delayMs);
     return () => clearTimeout(timer);
   }, []);
@@ -31,4 +32,7 @@ export function FrameWarmer() {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+// With `display: 'none'`, the native view would never be created.
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});
