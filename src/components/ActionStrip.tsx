@@ -31,7 +31,7 @@ export function ActionStrip({ actions }: { actions: StripAction[] }) {
             accessibilityHint={blockedBy ?? undefined}
             disabled={Boolean(disabled || blockedBy)}
             style={styles.action}
-            onPress={busy ? undefined : () => onPress()}
+            onPress={() => !busy && onPress()}
           >
             <View style={[styles.key, { backgroundColor: palette[softOf(hue)] }]}>
               {busy ? <Spinner ink={hue} /> : <Icon glyph={icon} ink={hue} />}

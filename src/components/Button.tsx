@@ -35,7 +35,7 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled,
         aria-busy={busy}
         accessibilityHint={blockedBy ?? undefined}
         disabled={Boolean(disabled || blockedBy)}
-        onPress={busy ? undefined : () => onPress()}
+        onPress={() => !busy && onPress()}
         style={[styles.button, ground && { backgroundColor: palette[ground] }]}
       >
         <View style={[styles.content, busy && styles.unseen]}>

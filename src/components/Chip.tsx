@@ -53,31 +53,33 @@ export function Chip({
   );
 }
 
-/** Pass `onClear` while a filter is active to lead the strip with a "Clear filters" cross. */
+/** Pass `onClear` while a filter is active. Its cross is pinned at the end, so no chip moves under a finger. */
 export function ChipStrip({ onClear, children }: { onClear?: () => void; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {children}
+      </ScrollView>
       {onClear && (
-        <Tap aria-label={t('clearFilters')} style={styles.target} onPress={() => onClear()}>
+        <Tap aria-label={t('clearFilters')} style={[styles.target, styles.clear]} onPress={() => onClear()}>
           <View style={styles.pill}>
             <Icon glyph={X} size={16} />
           </View>
         </Tap>
       )}
-      {children}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexDirection: 'row' },
+  clear: { marginHorizontal: space.gutter },
   chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.gutter },
   target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
   pill: {

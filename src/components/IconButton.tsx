@@ -41,7 +41,7 @@ export function IconButton({
       toggled={toggled}
       feedback={solid ? 'fade' : 'shade'}
       disabled={Boolean(disabled || blockedBy)}
-      onPress={busy ? undefined : () => onPress()}
+      onPress={() => !busy && onPress()}
       style={[styles.button, solid && { backgroundColor: palette.accent }]}
     >
       {busy ? <Spinner ink={shownInk} /> : <Icon glyph={icon} size={22} ink={shownInk} filled={toggled} />}

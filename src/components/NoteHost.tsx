@@ -1,4 +1,4 @@
-import { Toast, type ToastT } from '@tamagui/toast';
+import { toast, Toast, type ToastT } from '@tamagui/toast';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
@@ -17,9 +17,7 @@ export function NoteHost() {
   return (
     <Toast>
       <View aria-live="polite" style={[styles.host, { bottom: (tabBar || inset) + footer + space.md }]}>
-        <Toast.List
-          renderItem={({ toast, handleClose }) => <NoteCard note={toast} onClose={handleClose} />}
-        />
+        <Toast.List renderItem={(item) => <NoteCard note={item.toast} onClose={item.handleClose} />} />
       </View>
     </Toast>
   );
@@ -54,7 +52,8 @@ function NoteCard({ note, onClose }: { note: ToastT; onClose: () => void }) {
         <Tap
           style={styles.action}
           onPress={(event) => {
-            onClose();
+            if (!toast.getToasts().some(({ id }) => id === note.id)) return;
+            toast.dismiss(note.id);
             action.onClick?.(event as never);
           }}
         >

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -16,18 +16,28 @@ interface Props {
 export function Overlay({ name, place, onClose, children }: Props) {
   const { scrim } = usePalette();
   const { top } = useSafeAreaInsets();
+  const [entry] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    Animated.timing(entry, {
+      toValue: 1,
+      duration: 160,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [entry]);
+  const rise = {
+    transform: [{ translateY: entry.interpolate({ inputRange: [0, 1], outputRange: [32, 0] }) }],
+  };
+
   const content = (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]} onAccessibilityEscape={onClose}>
+    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity: entry }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, styles[place], { paddingTop: top + space.xl }]}>
-          <View
-            aria-hidden
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
+        <Animated.View style={[styles.fill, styles[place], { paddingTop: top + space.xl }, rise]}>
           {children}
-        </View>
+          {/* Last, so that a browser's focus starts in the panel. */}
+          <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
+        </Animated.View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -48,6 +58,7 @@ export function Overlay({ name, place, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  outside: { position: 'absolute', inset: 0, zIndex: -1 },
   center: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -69,8 +69,9 @@ function PickerSheet<Value extends string | number | null>(props: Props<Value>) 
   };
   const rowOf = ({ value, destructive, ...row }: PickerOption<Value>): RowSpec => {
     const onPress = () => {
-      onPick(value);
+      // Closing first lets a pick open another picker through the same state.
       if (!multiple) close();
+      onPick(value);
     };
     if (chosen) return { ...row, kind: 'choice', chosen: chosen.includes(value), multiple, onPress };
     return { ...row, kind: destructive ? 'destructive' : 'command', onPress };

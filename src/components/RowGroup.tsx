@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineStyles, radius, size, space } from '@/styles';
@@ -74,7 +76,7 @@ function controlOf(row: Exclude<RowSpec, { kind: 'value' }>): TapProps {
     case 'link':
       return { onPress: () => row.onPress() };
     default:
-      return { 'aria-busy': row.busy, onPress: row.busy ? undefined : () => row.onPress() };
+      return { 'aria-busy': row.busy, onPress: () => !row.busy && row.onPress() };
   }
 }
 
@@ -106,7 +108,13 @@ export function GroupedRow({ row }: { row: RowSpec }) {
       </View>
       {row.kind === 'link' && <Icon glyph={ChevronRight} size={18} ink="muted" />}
       {row.kind === 'choice' && (
-        <View style={styles.check}>{row.chosen && <Icon glyph={Check} ink="accent" />}</View>
+        <View style={styles.check}>
+          {row.chosen ? (
+            <Icon glyph={row.multiple ? SquareCheck : Check} ink="accent" />
+          ) : (
+            row.multiple && <Icon glyph={Square} ink="outline" />
+          )}
+        </View>
       )}
       {row.kind === 'toggle' && (
         <View style={[styles.track, row.on && styles.trackOn]}>

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import {
+  Animated,
   Platform,
   Pressable,
   StyleSheet,
@@ -20,7 +22,11 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 const toggleState = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** The base of everything that can be pressed. */
-export function Tap({ style, feedback = 'fade', toggled, ...rest }: TapProps) {
+export function Tap({ feedback = 'fade', ...rest }: TapProps) {
+  return feedback === 'shrink' ? <ShrinkingTap {...rest} /> : <PlainTap feedback={feedback} {...rest} />;
+}
+
+function PlainTap({ style, feedback, toggled, ...rest }: TapProps & { feedback: 'fade' | 'shade' }) {
   const pressedStyle = useFeedback()[feedback];
   return (
     <Pressable
@@ -32,10 +38,29 @@ export function Tap({ style, feedback = 'fade', toggled, ...rest }: TapProps) {
   );
 }
 
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+function ShrinkingTap({ style, ...rest }: TapProps) {
+  const [scale] = useState(() => new Animated.Value(1));
+  const scaleTo = (toValue: number) =>
+    Animated.timing(scale, { toValue, duration: 150, useNativeDriver: Platform.OS !== 'web' }).start();
+  return (
+    <AnimatedPressable
+      role="button"
+      {...rest}
+      style={[style, { transform: [{ scale }] }, rest.disabled && styles.disabled]}
+      onPressIn={(event) => {
+        scaleTo(0.97);
+        rest.onPressIn?.(event);
+      }}
+      onPressOut={() => scaleTo(1)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
 
 const useFeedback = defineStyles((palette) => ({
   fade: { opacity: 0.6 },
   shade: { backgroundColor: palette.pressed },
-  shrink: { transform: [{ scale: 0.97 }], opacity: 0.85 },
 }));

@@ -8,7 +8,7 @@ interface Props extends TextProps {
 }
 
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({ base: { flexShrink: 1, minWidth: 0 }, centered: { textAlign: 'center' } });
 
 const useInks = defineStyles((palette) =>
   Object.fromEntries(Object.entries(palette).map(([ink, color]) => [ink, { color }])),

@@ -2,6 +2,7 @@ import { toast } from '@tamagui/toast';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 import { describeFailure } from '@/locales/failures';
+import { onAccountEnd } from '@/stores/accountEnd';
 import { t } from './strings';
 
 interface NoteOptions {
@@ -23,6 +24,9 @@ export function showNote(text: string, { detail, failed, action }: NoteOptions =
     AccessibilityInfo.announceForAccessibility([text, detail, action?.label].filter(Boolean).join('. '));
   }
 }
+
+// An Undo must not outlive the account that it would write to.
+onAccountEnd(() => void toast.dismiss('action'));
 
 let offeredUndo: (() => void) | undefined;
 

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,11 +11,17 @@ import { queryClient } from '@/queries/client';
 import { fontFiles } from '@/styles/typography';
 import { ThemeRoot } from './ThemeRoot';
 
-/** The router supplies the safe area, and keeps the splash up until a navigator mounts. */
+void preventAutoHideAsync();
+
+/** Everything that screens rely on, except the safe area, which the router supplies. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A phone does not redraw text when a font arrives, and reads the bundled files in a moment.
-  if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+  const ready = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+  if (!ready) return null;
 
   return (
     <GestureHandlerRootView style={styles.fill}>
