@@ -1,4 +1,4 @@
-import type { IssueTemplate } from '@/domain/issueTemplate';
+import type { IssueTemplate } from '@/domain/issueDraft';
 import type { Label, Milestone } from '@/domain/item';
 import { readAllPages } from '@/domain/paging';
 import type { Person } from '@/domain/person';

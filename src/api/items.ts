@@ -1,11 +1,12 @@
 import type { Item, ItemRef, ItemState } from '@/domain/item';
 import { hasLabel, weekAgo, type ItemFilter } from '@/domain/itemFilter';
 import type { Page, PageRequest } from '@/domain/paging';
-import { splitRepo } from '@/domain/target';
+import { encodePath, splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
 import * as forge from './generated/forge';
 import { toItem, toPage, toRows } from './mappers';
+import { request } from './request';
 
 const repeatable = { repeatable: true };
 
@@ -88,4 +89,11 @@ export async function fetchIssuesBy(repo: string, login: string): Promise<{ item
   const params = { state: 'all', type: 'issues', created_by: login, limit: 10 } as const;
   const { data } = await forge.issueListIssues(...splitRepo(repo), params);
   return toRows(data, (issue) => ({ item: toItem(issue), body: issue.body ?? '' }));
+}
+
+/** Only a repository's administrators may delete an issue; anyone else gets to close their own. */
+export async function withdrawIssue(item: ItemRef): Promise<void> {
+  const call = { url: `/repos/${encodePath(item.repo)}/issues/${item.number}`, method: 'DELETE' };
+  const { status } = await request(call, { ...repeatable, expect: [403, 404] });
+  if (status === 403) await patchItem(item, { state: 'closed' });
 }

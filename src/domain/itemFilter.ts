@@ -62,8 +62,8 @@ export const newestFirst = (one: Item, other: Item) =>
 export function placeAmong(rows: Item[], extras: Item[], complete: boolean): Item[] {
   const placed = [...rows];
   for (const extra of extras) {
-    const position = placed.findIndex((row) => newestFirst(extra, row) < 0);
-    if (position >= 0) placed.splice(position, 0, extra);
+    const comesAfter = (row: Item) => newestFirst(extra, row) < 0;
+    if (placed.slice(-1).some(comesAfter)) placed.splice(placed.findIndex(comesAfter), 0, extra);
     else if (complete) placed.push(extra);
   }
   return placed;

@@ -11,7 +11,7 @@ import { queryClient, savedQueries } from './client';
 import { itemCountQuery } from './itemCounts';
 import { noteItem } from './itemEdits';
 import { isEditedSince, ledgerStore } from './itemLedger';
-import type { ListSpec } from './usePagedQuery';
+import { extendList, type ListSpec } from './usePagedQuery';
 
 const askedAtByList = new Map<string, number>();
 /** Lists that are only on disk, parsed once. */
@@ -59,6 +59,9 @@ function rowsOf(queryKey: QueryKey): Item[] {
   parsedByList.set(hash, rows);
   return rows;
 }
+
+/** Reads a list's next page, and resolves to all the rows that it then holds. */
+export const nextRowsOf = (spec: ListSpec<Item>) => extendList(spec).then(() => rowsOf(spec.queryKey));
 
 /** The rows of each list in memory or on disk, most recently used first. Each is read only when reached. */
 export function* savedLists(kind?: ItemKind): Generator<Item[]> {

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 
 import { DashboardScreen } from '@/features/dashboard';
+import { showAllOpen } from '@/features/triage';
+
+function openList(list: string) {
+  if (list !== 'inbox') showAllOpen(list === 'pulls' ? 'pull' : 'issue');
+  router.navigate(`/${list}`);
+}
 
 export default function DashboardRoute() {
-  return <DashboardScreen onOpenList={(list) => router.navigate(`/${list}`)} />;
+  return <DashboardScreen onOpenList={openList} />;
 }

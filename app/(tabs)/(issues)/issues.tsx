@@ -1,5 +1,5 @@
-import { Screen } from '@/components';
+import { ItemListRoute } from '@/shell';
 
 export default function IssuesRoute() {
-  return <Screen title="Issues" root />;
+  return <ItemListRoute kind="issue" />;
 }

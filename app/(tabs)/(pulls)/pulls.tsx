@@ -1,5 +1,5 @@
-import { Screen } from '@/components';
+import { ItemListRoute } from '@/shell';
 
 export default function PullsRoute() {
-  return <Screen title="Pull requests" root />;
+  return <ItemListRoute kind="pull" />;
 }

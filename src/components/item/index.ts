@@ -1,4 +1,4 @@
-export { AssigneeSheet, LabelSheet } from './choiceSheets';
+export { AssigneeSheet, LabelSheet, readingState } from './choiceSheets';
 export { editWithUndo } from './editWithUndo';
 export { AssigneePicker, LabelPicker, MilestonePicker, toggleSteps } from './itemPickers';
 export { RepositorySheet } from './RepositorySheet';

@@ -1,0 +1,1 @@
+export { NewIssueScreen } from './screens/NewIssueScreen';

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Item } from '@/domain/item';
+import { filterTest, isDecidable, placeAmong, type ItemFilter } from '@/domain/itemFilter';
+import { itemCountQuery, useLiveCount } from '@/queries/itemCounts';
+import { itemsEditedSince, ledgerStore, liveItem } from '@/queries/itemLedger';
+import { itemList, listAskedAt } from '@/queries/itemLists';
+import { useMe } from '@/queries/useAccount';
+import { usePagedQuery, type PagedList } from '@/queries/usePagedQuery';
+
+/** The forge's list with the edits made since it was read. `held` rows stay although they no longer belong. */
+export function useListedItems(filter: ItemFilter, held: Item[]): PagedList<Item> {
+  const myId = useMe().id;
+  const list = usePagedQuery(itemList(filter));
+  const ledger = useStore(ledgerStore);
+  const { rows: read, hasMore, loading, error } = list;
+  const isUnread = read.length === 0 && (loading || error !== null);
+
+  const rows = useMemo(() => {
+    const matches = filterTest(filter, myId);
+    const heldIds = new Set(held.map(({ id }) => id));
+    const kept: Item[] = [];
+    for (const row of read) {
+      const live = liveItem(row, ledger);
+      // The forge's word stands for a row that is unchanged, or that these tests misjudge.
+      if (live === row || matches(live) || !matches(row) || heldIds.has(row.id)) kept.push(live);
+    }
+    const edited = isDecidable(filter) ? itemsEditedSince(listAskedAt(filter), ledger).filter(matches) : [];
+    if (edited.length + held.length === 0) return kept;
+
+    const ids = new Set(kept.map(({ id }) => id));
+    const isNew = ({ id }: Item) => !ids.has(id) && ids.add(id);
+    const staying = held.filter(isNew).map((item) => liveItem(item, ledger));
+    return placeAmong(placeAmong(kept, staying, true), edited.filter(isNew), !hasMore && !isUnread);
+  }, [filter, hasMore, held, isUnread, ledger, myId, read]);
+
+  // Reading the list's first page sets the count.
+  const count = useQuery({ ...itemCountQuery(filter), enabled: false });
+  const mayBelong = ({ id }: Item) => isDecidable(filter) || rows.some((row) => row.id === id);
+  return { ...list, rows, total: useLiveCount(filter, count, mayBelong) ?? list.total };
+}
