@@ -10,6 +10,7 @@ import { mergeEntries, type TimelineEntry } from '@/domain/timeline';
 import { onAccountEnd } from '@/stores/accountEnd';
 
 import { queryClient } from './client';
+import { repositoryQuery } from './repository';
 import { commentFilesQuery, itemDetailQuery, timelineQuery } from './thread';
 
 /** A comment on its way. */
@@ -49,14 +50,17 @@ export async function catchUp(ref: ItemRef, since = heldEntries(ref)?.at(-1)?.cr
   if (newer.length > 0) changeTimeline(ref, (entries) => mergeEntries(entries, newer));
 }
 
-/** Reads everything again, the attachments too. */
+/** Reads everything again, attachments and rights too. */
 export function refreshThread(ref: ItemRef): Promise<unknown> {
   const files = commentFilesQuery(ref).queryKey;
   queryClient.setQueryData(files, (held) => held && { byComment: held.byComment });
   return Promise.all(
-    [itemDetailQuery(ref).queryKey, timelineQuery(ref).queryKey, files].map((queryKey) =>
-      queryClient.invalidateQueries({ queryKey }),
-    ),
+    [
+      itemDetailQuery(ref).queryKey,
+      timelineQuery(ref).queryKey,
+      repositoryQuery(ref.repo).queryKey,
+      files,
+    ].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
   );
 }
 

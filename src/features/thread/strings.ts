@@ -48,7 +48,6 @@ export const t = defineStrings('thread', {
   send: 'Send',
   preview: 'Preview',
   closeWithComment: 'Close with comment',
-  mention: 'Mention {{login}}',
   notSent: 'Comment not sent',
   notSentOn: 'Your comment on #{{number}} was not sent',
   notSavedOn: 'Your edit on #{{number}} was not saved',

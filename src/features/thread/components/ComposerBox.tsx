@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, View, type TextStyle } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View, type TextStyle } from 'react-native';
 import { Chip, ChipStrip, IconButton, Input, type IconAction } from '@/components';
 import { caretAfterEdit, completeMention, mentionAt } from '@/domain/composing';
 import { defineStyles, size, space } from '@/styles';
@@ -21,6 +21,10 @@ interface Props {
   tools?: ReactNode;
 }
 
+const TALLEST = 164;
+/** Of the window's height, so that a small or turned phone still shows the thread. */
+const LARGEST_SHARE = 0.2;
+
 // A phone's input grows by itself; a browser's has to be told to.
 const growing = Platform.OS === 'web' && { rows: 1, style: { fieldSizing: 'content' } as TextStyle };
 
@@ -29,6 +33,7 @@ export function ComposerBox({ thread, label, text, onChange, readOnly, submit, t
   const styles = useStyles();
   const { id } = thread.item;
   const input = useComposerFocus(thread.item);
+  const maxHeight = Math.min(TALLEST, useWindowDimensions().height * LARGEST_SHARE);
   const [caret, setCaret] = useState(0);
   const previewing = usePreviewedId((previewed) => previewed === id);
   const hasText = text.trim() !== '';
@@ -71,7 +76,7 @@ export function ComposerBox({ thread, label, text, onChange, readOnly, submit, t
           placeholder={label}
           value={text}
           readOnly={readOnly}
-          style={[styles.input, growing && growing.style]}
+          style={[styles.input, { maxHeight }, growing && growing.style]}
           onChangeText={(next) => {
             setCaret(caretAfterEdit(text, next));
             onChange(next);
@@ -96,7 +101,6 @@ const useStyles = defineStyles((palette) => ({
   input: {
     flex: 1,
     minHeight: size.row,
-    maxHeight: 164,
     paddingHorizontal: space.lg,
     paddingTop: 14,
     paddingBottom: 14,

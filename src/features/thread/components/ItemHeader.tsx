@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Of the window's height. A taller header, as with large text, scrolls. */
-const LARGEST_SHARE = 0.28;
+const LARGEST_SHARE = 0.25;
 const SHOWN_AVATARS = 3;
 
 export const ItemHeader = memo(function ItemHeader({ item, folded, onUnfold }: Props) {
