@@ -37,6 +37,8 @@ export const t = defineStrings('thread', {
   linkCopied: 'Link copied',
   mute: 'Mute',
   unmute: 'Unmute',
+  muted: 'Muted. New comments will not notify you.',
+  unmuted: 'New comments will notify you',
   openRepository: 'Open repository',
   title: 'Title',
   titleMissing: 'Enter a title',

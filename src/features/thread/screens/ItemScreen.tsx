@@ -9,6 +9,7 @@ import { readingColumn } from '@/components/placement';
 import { isFailure } from '@/domain/failure';
 import type { ItemKind, ItemRef } from '@/domain/item';
 import { webPathTo } from '@/domain/target';
+import { useMarkReadOnOpen } from '@/queries/inbox';
 import { refreshThread } from '@/queries/threadChanges';
 import { openOnForge } from '@/queries/useAddress';
 import type { TrailStop } from '@/stores/trail';
@@ -40,6 +41,7 @@ export function ItemScreen({ repo, number, kind, onStep, extras = NO_EXTRAS }: I
   const isGone = isFailure(error, 'notFound');
   const item = isGone ? undefined : thread.item;
   const loaded = item && { ...thread, item };
+  useMarkReadOnOpen(ref);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const linkIsDown = useLinkIsDown();
   const { folded, setFolded, onScrolled } = useFolding(item);
