@@ -73,4 +73,9 @@ module.exports = defineConfig([
     files: headlessLayers.map((layer) => `src/${layer}/**/*.ts`),
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: reactImports }] },
   },
+  {
+    // Mock factories and a restarted app have to load modules at run time.
+    files: ['test/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import 'react-native-gesture-handler/jestSetup';
 import { fetch } from '../fakes/fetch';
 
