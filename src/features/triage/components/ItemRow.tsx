@@ -22,6 +22,7 @@ import { editWithUndo, toggleSteps } from '@/components/item';
 import { commentDraftKey } from '@/domain/comment';
 import { itemStatus, type Item } from '@/domain/item';
 import type { Person } from '@/domain/person';
+import { useIsUnread } from '@/queries/inbox';
 import { useHasDraft } from '@/queries/useDraft';
 import { defineStyles, radius, space } from '@/styles';
 
@@ -73,7 +74,7 @@ export const ItemRow = memo(function ItemRow(props: Props) {
   const { item, me, showsRepo, showsState, selecting, marked, blockedBy } = props;
   const { labels, assignees, commentsCount } = item;
   const styles = useStyles();
-  const unread = false;
+  const unread = useIsUnread(item);
   const hasDraft = useHasDraft(commentDraftKey(item));
   const age = useAge(item.updatedAt);
   const status = itemStatus(item);

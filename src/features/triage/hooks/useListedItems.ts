@@ -15,8 +15,7 @@ export function useListedItems(filter: ItemFilter, held: Item[]): PagedList<Item
   const myId = useMe().id;
   const list = usePagedQuery(itemList(filter));
   const ledger = useStore(ledgerStore);
-  const { rows: read, hasMore, loading, error } = list;
-  const isUnread = read.length === 0 && (loading || error !== null);
+  const { rows: read, hasMore } = list;
 
   const rows = useMemo(() => {
     const matches = filterTest(filter, myId);
@@ -33,11 +32,13 @@ export function useListedItems(filter: ItemFilter, held: Item[]): PagedList<Item
     const ids = new Set(kept.map(({ id }) => id));
     const isNew = ({ id }: Item) => !ids.has(id) && ids.add(id);
     const staying = held.filter(isNew).map((item) => liveItem(item, ledger));
-    return placeAmong(placeAmong(kept, staying, true), edited.filter(isNew), !hasMore && !isUnread);
-  }, [filter, hasMore, held, isUnread, ledger, myId, read]);
+    return placeAmong(placeAmong(kept, staying, true), edited.filter(isNew), !hasMore);
+  }, [filter, hasMore, held, ledger, myId, read]);
 
   // Reading the list's first page sets the count.
   const count = useQuery({ ...itemCountQuery(filter), enabled: false });
   const mayBelong = ({ id }: Item) => isDecidable(filter) || rows.some((row) => row.id === id);
-  return { ...list, rows, total: useLiveCount(filter, count, mayBelong) ?? list.total };
+  const total = useLiveCount(filter, count, mayBelong) ?? list.total;
+  // Rows edited here show ahead of a list that is still on its way.
+  return { ...list, rows, total, loadingMore: list.loadingMore || (list.loading && rows.length > 0) };
 }
