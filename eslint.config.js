@@ -26,7 +26,11 @@ const wireZone = {
 };
 
 const heavyImports = [
-  { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.', allowTypeImports: true },
+  {
+    name: 'lucide-react-native',
+    message: 'Import lucide-react-native/icons/<name>.',
+    allowTypeImports: true,
+  },
   { name: '@expo-google-fonts/inter', message: 'Import one weight.' },
 ];
 const reactImports = ['react', 'tamagui', 'expo-router', '@tanstack/react-query', 'zustand'].map((name) => ({
