@@ -1,4 +1,5 @@
 import { itemKey } from './item';
+import { PAGE_SIZE } from './paging';
 import type { Target } from './target';
 
 /** One notification thread. The forge keeps one for each issue or pull request, for good. */
@@ -39,15 +40,21 @@ export const newestOf = (rows: InboxItem[]) => rows.reduce((time, row) => Math.m
 export const oldestOf = (rows: InboxItem[]) =>
   rows.reduce((time, row) => Math.min(time, row.updatedAt), Infinity);
 
-/** Groups come in the order of their first rows. */
-export function groupByRepository(rows: InboxItem[]): Map<string, InboxItem[]> {
-  const groups = new Map<string, InboxItem[]>();
-  for (const row of rows) {
-    const group = groups.get(row.repo);
-    if (group) group.push(row);
-    else groups.set(row.repo, [row]);
+/**
+ * Orders rows by repository, a page at a time: joining an earlier group would put a later page's rows
+ * above the reader, unseen. A page starts with the repository that the last one ended on.
+ */
+export function orderByRepository(rows: InboxItem[]): InboxItem[] {
+  const ordered: InboxItem[] = [];
+  for (let start = 0; start < rows.length; start += PAGE_SIZE) {
+    const last = ordered.at(-1);
+    const groups = new Map<string, InboxItem[]>(last ? [[last.repo, []]] : []);
+    for (const row of rows.slice(start, start + PAGE_SIZE)) {
+      groups.set(row.repo, [...(groups.get(row.repo) ?? []), row]);
+    }
+    ordered.push(...[...groups.values()].flat());
   }
-  return groups;
+  return ordered;
 }
 
 /** Tells whether a thread is still as a list had it, or lay beyond the pages that the list had read. */

@@ -6,6 +6,7 @@ import { outOfSight, PlacementContext } from '@/components/placement';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import { useConnection } from './useConnection';
+import { useNotifications } from './useNotifications';
 
 type LayoutProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['layout']>>[0];
 
@@ -15,6 +16,7 @@ const WARM_UP_MS = 400;
 export function MainTabs() {
   // Another account starts with new screens, so that nothing of the last one stays in view.
   const serverId = useConnection();
+  useNotifications(serverId);
   return (
     <Tabs layout={(props) => <TabScenes key={serverId} {...props} />}>
       {tabs.map(({ group }) => (

@@ -1,0 +1,26 @@
+import { showFailure, showNote, showUndoNote } from '@/components';
+import { itemOf, type InboxItem } from '@/domain/inbox';
+import { subjectTitle } from '@/locales/notifications';
+import { markAllRead, markRead, markUnread } from '@/queries/inboxMarks';
+
+import { t } from './strings';
+
+/** How a row's actions name it. */
+export function rowName(row: InboxItem): string {
+  const item = itemOf(row);
+  return item ? `#${item.number}` : subjectTitle(row);
+}
+
+const restore = (rows: InboxItem[]) => void markUnread(rows).catch(showFailure);
+
+export function toggleRead(row: InboxItem): void {
+  if (row.unread) markRead(row).then(() => showUndoNote(t('markedRead'), () => restore([row])), showFailure);
+  else restore([row]);
+}
+
+export function markAllWithUndo(...scope: Parameters<typeof markAllRead>): void {
+  markAllRead(...scope).then((rows) => {
+    if (rows.length === 0) showNote(t('markedNone'));
+    else showUndoNote(t('markedAll', { count: rows.length }), () => restore(rows));
+  }, showFailure);
+}

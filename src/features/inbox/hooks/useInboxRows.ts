@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { orderByRepository, subjectKey, type InboxItem } from '@/domain/inbox';
+import { fullList, unreadList } from '@/queries/inboxLists';
+import { useReasons } from '@/queries/inboxReasons';
+import { usePagedQuery } from '@/queries/usePagedQuery';
+
+export const VIEWS = ['unread', 'all', 'needsMe'] as const;
+export type InboxView = (typeof VIEWS)[number];
+
+/** Fewer rows than this may not fill the screen, and then no scrolling would ask for the next page. */
+const SCREENFUL = 15;
+
+/** The rows of one chip, in the order shown. The row with `keptKey` stays although it has been read. */
+export function useInboxRows(view: InboxView, keptKey: string | null) {
+  const spec = view === 'all' ? fullList : unreadList;
+  const list = usePagedQuery(spec);
+  const reasons = useReasons(list.rows);
+  const { byItem } = reasons;
+  const narrows = view === 'needsMe';
+
+  const matches = useMemo(
+    () => (narrows ? (row: InboxItem) => Boolean(byItem?.[subjectKey(row)]) : undefined),
+    [narrows, byItem],
+  );
+  const visibleOf = useMemo(() => {
+    const isCurrent = (row: InboxItem) =>
+      view === 'all' || row.unread || row.pinned || subjectKey(row) === keptKey;
+    return (rows: InboxItem[]) =>
+      orderByRepository(rows).filter((row) => isCurrent(row) && (matches?.(row) ?? true));
+  }, [view, keptKey, matches]);
+  const rows = useMemo(() => visibleOf(list.rows), [visibleOf, list.rows]);
+
+  const error = list.error ?? (narrows ? reasons.error : null);
+  const awaitsReasons = narrows && reasons.pending;
+  const wantsMore = rows.length < SCREENFUL && list.hasMore && !error;
+  const readOn = useEffectEvent(() => list.loadMore());
+  useEffect(() => {
+    if (wantsMore && !awaitsReasons && !list.loadingMore) readOn();
+  }, [wantsMore, awaitsReasons, list.loadingMore, list.rows]);
+
+  return {
+    ...list,
+    spec,
+    rows,
+    error,
+    matches,
+    visibleOf,
+    reasons: byItem,
+    loading: list.loading || (rows.length === 0 && (wantsMore || awaitsReasons)),
+    refresh: () => Promise.all([list.refresh(), reasons.refresh()]),
+  };
+}

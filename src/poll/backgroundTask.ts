@@ -1,0 +1,5 @@
+import { scheduler } from '@/device/scheduler';
+
+import { checkNow } from './schedule';
+
+scheduler.define(checkNow);

@@ -1,0 +1,89 @@
+import { fetchComments } from '@/api/comments';
+import { fetchInbox, fetchWholeInbox } from '@/api/inbox';
+import { isFailure } from '@/domain/failure';
+import { fromSeconds, itemOf, newestOf, toSeconds, type InboxItem } from '@/domain/inbox';
+import { pollStore, type InboxCursor, type Sighting } from '@/stores/pollState';
+import { currentServer } from '@/stores/server';
+
+import { missedSince, type Findings, type News } from './findings';
+import { isOwnMark } from './markUnread';
+import { threadMessage } from './messages';
+import type { Turn } from './turn';
+
+const SEEN_LIMIT = 500;
+
+const typeBySubject: Record<string, News['type']> = {
+  Pull: 'notifyPR',
+  Issue: 'notifyIssue',
+  Release: 'notifyRelease',
+};
+
+const unreadSince = (since: number) => fetchWholeInbox({ statuses: ['unread'], since });
+const sightingOf = ({ updatedAt, commentId }: InboxItem): Sighting => ({ updatedAt, commentId });
+
+/** More may yet happen in the cursor's own second, so it is read again and its threads are remembered. */
+function cursorAt(since: number, rows: InboxItem[]): InboxCursor {
+  const seen = rows.filter((row) => row.updatedAt >= since).map((row) => [row.id, sightingOf(row)] as const);
+  // Forgetting some of a second's threads would repeat them, so such a second is left behind whole.
+  return seen.length > SEEN_LIMIT ? { since: since + 1, seen: {} } : { since, seen: Object.fromEntries(seen) };
+}
+
+/** Where to start, so that what was unread at setup stays out of the tray. */
+export async function inboxBaseline(): Promise<InboxCursor> {
+  const newest = newestOf((await fetchInbox({ statuses: ['unread'] }, { page: 1, limit: 1 })).rows);
+  const missed = missedSince(currentServer().addedAt, newest);
+  if (missed !== null || newest === 0) return { since: missed ?? 0, seen: {} };
+  const rows = await unreadSince(newest);
+  return cursorAt(
+    newest,
+    rows.filter((row) => row.updatedAt === newest),
+  );
+}
+
+/** The latest comment changes without news too: with the user's own reply, or on a muted thread. */
+async function hasReplyInSameSecond(row: InboxItem, known: Sighting): Promise<boolean> {
+  const item = itemOf(row);
+  if (!item || row.commentId <= known.commentId) return false;
+  const comments = await fetchComments(item, fromSeconds(row.updatedAt - 1)).catch((error: unknown) => {
+    if (isFailure(error, 'notFound', 'forbidden', 'scope')) return [];
+    throw error;
+  });
+  const me = currentServer().user.id;
+  return comments.some(
+    ({ id, author, createdAt }) =>
+      id > known.commentId && author.id !== me && toSeconds(createdAt) <= row.updatedAt,
+  );
+}
+
+async function isNews(row: InboxItem, { seen }: InboxCursor): Promise<boolean> {
+  const mark = pollStore.getState().ownMarks[row.id];
+  if (isOwnMark(row, mark)) return false;
+  const known = seen[row.id];
+  if (known?.updatedAt === row.updatedAt) return hasReplyInSameSecond(row, known);
+  return mark?.updatedAt === row.updatedAt ? hasReplyInSameSecond(row, { ...row, commentId: mark.commentId }) : true;
+}
+
+/** With `closing`, the cursor's second is known to be over, and is not read again. */
+export async function findInboxNews(cursor: InboxCursor, turn: Turn, closing = false): Promise<Findings> {
+  const rows = await unreadSince(cursor.since);
+  const verdicts = await Promise.all(rows.map((row) => isNews(row, cursor)));
+  const seen = { ...cursor.seen };
+
+  return {
+    news: rows
+      .filter((_, index) => verdicts[index])
+      .map((row) => ({
+        type: typeBySubject[row.subjectType] ?? 'notifyOther',
+        message: threadMessage(row),
+        remember() {
+          seen[row.id] = sightingOf(row);
+          turn.save(() => ({ inbox: { since: cursor.since, seen: { ...seen } } }));
+        },
+      })),
+    finish() {
+      // The first row was read first. Whatever changed during the later pages is at least as new.
+      const since = Math.max(rows[0]?.updatedAt ?? 0, cursor.since + (closing ? 1 : 0));
+      turn.save(() => ({ inbox: cursorAt(since, rows), ownMarks: {} }));
+    },
+  };
+}
