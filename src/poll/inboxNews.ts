@@ -25,7 +25,9 @@ const sightingOf = ({ updatedAt, commentId }: InboxItem): Sighting => ({ updated
 function cursorAt(since: number, rows: InboxItem[]): InboxCursor {
   const seen = rows.filter((row) => row.updatedAt >= since).map((row) => [row.id, sightingOf(row)] as const);
   // Forgetting some of a second's threads would repeat them, so such a second is left behind whole.
-  return seen.length > SEEN_LIMIT ? { since: since + 1, seen: {} } : { since, seen: Object.fromEntries(seen) };
+  return seen.length > SEEN_LIMIT
+    ? { since: since + 1, seen: {} }
+    : { since, seen: Object.fromEntries(seen) };
 }
 
 /** Where to start, so that what was unread at setup stays out of the tray. */
@@ -60,7 +62,9 @@ async function isNews(row: InboxItem, { seen }: InboxCursor): Promise<boolean> {
   if (isOwnMark(row, mark)) return false;
   const known = seen[row.id];
   if (known?.updatedAt === row.updatedAt) return hasReplyInSameSecond(row, known);
-  return mark?.updatedAt === row.updatedAt ? hasReplyInSameSecond(row, { ...row, commentId: mark.commentId }) : true;
+  return mark?.updatedAt === row.updatedAt
+    ? hasReplyInSameSecond(row, { ...row, commentId: mark.commentId })
+    : true;
 }
 
 /** With `closing`, the cursor's second is known to be over, and is not read again. */

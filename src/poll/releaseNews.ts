@@ -20,7 +20,9 @@ const highestId = (rows: Activity[], floor = 0) => rows.reduce((id, row) => Math
 /** The rows from a second on. Within a second they are in no order, so only an older row ends the reading. */
 async function readSince(since: number): Promise<Activity[]> {
   const isEnough = (page: Page<Activity>, received: number) =>
-    page.received === 0 || received >= (page.total ?? Infinity) || page.rows.some((row) => timeOf(row) < since);
+    page.received === 0 ||
+    received >= (page.total ?? Infinity) ||
+    page.rows.some((row) => timeOf(row) < since);
   const recent = (rows: Activity[]) => rows.filter((row) => timeOf(row) >= since);
 
   const glance = await readPage({ page: 1, limit: SMALL_PAGE });
@@ -66,7 +68,11 @@ export async function findReleaseNews(cursor: FeedCursor, turn: Turn): Promise<F
       })),
     finish: () =>
       turn.save(() => ({
-        feed: { since: Math.max(until, cursor.since), lastId: highestId(rows, cursor.lastId), head: headOf(top) },
+        feed: {
+          since: Math.max(until, cursor.since),
+          lastId: highestId(rows, cursor.lastId),
+          head: headOf(top),
+        },
       })),
   };
 }

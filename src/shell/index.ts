@@ -3,4 +3,4 @@ export { UnknownRouteScreen } from './fallbackScreens';
 export { ItemPane, ItemRoute } from './ItemPane';
 export { MainTabs } from './MainTabs';
 export { ModalStack, RootStack, TabStack } from './stacks';
-export { ItemListRoute } from './ItemListRoute';
+export { InboxRoute, ItemListRoute } from './listRoutes';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { DashboardScreen } from '@/features/dashboard';
+import { PermissionCard } from '@/features/notifications';
 import { showAllOpen } from '@/features/triage';
 
 function openList(list: string) {
@@ -9,5 +10,9 @@ function openList(list: string) {
 }
 
 export default function DashboardRoute() {
-  return <DashboardScreen onOpenList={openList} />;
+  return (
+    <DashboardScreen onOpenList={openList}>
+      <PermissionCard />
+    </DashboardScreen>
+  );
 }

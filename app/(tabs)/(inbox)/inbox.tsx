@@ -1,5 +1,1 @@
-import { Screen } from '@/components';
-
-export default function InboxRoute() {
-  return <Screen title="Inbox" root />;
-}
+export { InboxRoute as default } from '@/shell';

@@ -1,5 +1,10 @@
+import { NotificationSettings } from '@/features/notifications';
 import { SettingsScreen } from '@/features/settings';
 
 export default function SettingsRoute() {
-  return <SettingsScreen />;
+  return (
+    <SettingsScreen>
+      <NotificationSettings />
+    </SettingsScreen>
+  );
 }

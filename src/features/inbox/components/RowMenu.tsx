@@ -55,7 +55,8 @@ export function RowMenu({ row, onClose }: { row: InboxItem; onClose: () => void 
   const commands: Record<Command, () => void> = {
     mark: () => toggleRead(row),
     mute: () => switchWithUndo(mute.setMuted, !muted, t(muted ? 'unmuted' : 'muted', { row: rowName(row) })),
-    watch: () => switchWithUndo(watch.setWatching, !watching, t(watching ? 'unwatched' : 'watching', { repo })),
+    watch: () =>
+      switchWithUndo(watch.setWatching, !watching, t(watching ? 'unwatched' : 'watching', { repo })),
   };
 
   return (

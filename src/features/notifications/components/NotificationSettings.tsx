@@ -67,15 +67,13 @@ export function NotificationSettings() {
         title={t('title')}
         rows={[
           permission !== null && permission !== 'granted' && permissionRows[permission],
-          ...TYPES.map(
-            (type): RowSpec => ({
-              kind: 'toggle',
-              label: t(type),
-              detail: type === 'notifyRelease' ? t('releaseDetail') : undefined,
-              on: preferences[type],
-              onChange: (on) => preferencesStore.setState({ [type]: on }),
-            }),
-          ),
+          ...TYPES.map((type): RowSpec => ({
+            kind: 'toggle',
+            label: t(type),
+            detail: type === 'notifyRelease' ? t('releaseDetail') : undefined,
+            on: preferences[type],
+            onChange: (on) => preferencesStore.setState({ [type]: on }),
+          })),
           {
             kind: 'action',
             label: t('checkNow'),

@@ -19,6 +19,7 @@ import {
   type SwipeAction,
 } from '@/components';
 import { editWithUndo, toggleSteps } from '@/components/item';
+import { useAge } from '@/components/useAge';
 import { commentDraftKey } from '@/domain/comment';
 import { itemStatus, type Item } from '@/domain/item';
 import type { Person } from '@/domain/person';
@@ -26,7 +27,6 @@ import { useIsUnread } from '@/queries/inbox';
 import { useHasDraft } from '@/queries/useDraft';
 import { defineStyles, radius, space } from '@/styles';
 
-import { useAge } from '../hooks/useAge';
 import { t } from '../strings';
 
 interface Props {

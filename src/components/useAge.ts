@@ -22,7 +22,7 @@ function onEachMinute(listener: () => void) {
 }
 
 /** "5 min ago", kept true in a row that stays mounted. */
-export function useAge(moment: string): string {
+export function useAge(moment: string | number): string {
   useSyncExternalStore(onEachMinute, () => now);
   return relativeTime(moment);
 }
