@@ -1,0 +1,55 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { checkToken, signIn, signOut } from '@/connection/signIn';
+
+import { resetPhone } from '../fakes/phone';
+import { startStandIn, type StandIn } from '../memory-forge/standIn';
+
+export { act, fireEvent, screen };
+
+/** Gives each test a fresh install and its own in-memory forge. Call it once, at the top of a file. */
+export function withStandIn(options?: Parameters<typeof startStandIn>[0]): StandIn {
+  const standIn = {} as StandIn;
+  beforeEach(async () => {
+    jest.useRealTimers();
+    Object.assign(standIn, await startStandIn(options));
+  });
+  afterEach(async () => {
+    await act(signOut);
+    resetPhone();
+    await standIn.stop();
+  });
+  return standIn;
+}
+
+/** Draws the whole app at a route. Time is real, because the forge's replies are. */
+export function openApp(initialUrl = '/') {
+  const app = renderRouter('./app', { initialUrl });
+  // The router's helper turns on fake timers, and what it set during the first render must still fire.
+  act(() => void jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  return app;
+}
+
+/** Signs in as Alice without the setup screens, then draws the app. */
+export async function openSignedIn({ home, away, alice }: StandIn, route = '/', token = alice.token) {
+  const addresses = [
+    { endpoint: 'primary', url: home.url, headers: {} },
+    { endpoint: 'fallback', url: away.url, headers: {} },
+  ] as const;
+  await signIn([...addresses], await checkToken([...addresses], token));
+  return openApp(route);
+}
+
+const patiently = { timeout: 30_000 };
+
+export const findText = (text: string | RegExp) => screen.findByText(text, undefined, patiently);
+export const findButton = (name: string | RegExp) => screen.findByRole('button', { name }, patiently);
+
+export async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }, patiently));
+}
+
+export async function typeInto(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label, undefined, patiently), text);
+}
