@@ -1,5 +1,5 @@
 import type { Page, PageRequest } from '@/domain/paging';
-import { MERGE_STYLES, type MergeStyle, type Repository } from '@/domain/repository';
+import { MERGE_STYLES, type MergeStyle, type NewRepository, type Repository, type RepositorySettings } from '@/domain/repository';
 import { splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
@@ -67,4 +67,34 @@ export async function searchRepositories(
     options,
   );
   return toPage({ data: reply.data.data, total: reply.total }, toRepository);
+}
+
+export async function createRepository({ withReadme, ...fields }: NewRepository): Promise<Repository> {
+  const readme = withReadme ? { auto_init: true, readme: 'Default' } : {};
+  return toRepository((await forge.createCurrentUserRepo({ ...fields, ...readme })).data ?? {});
+}
+
+export async function editRepository(repo: string, changes: Partial<RepositorySettings>): Promise<Repository> {
+  const body = {
+    description: changes.description,
+    website: changes.website,
+    private: changes.private,
+    default_branch: changes.defaultBranch,
+    has_issues: changes.hasIssues,
+    has_wiki: changes.hasWiki,
+    has_pull_requests: changes.hasPulls,
+  };
+  return toRepository((await forge.repoEdit(...splitRepo(repo), body, { repeatable: true })).data);
+}
+
+export async function fetchIsStarred(repo: string, options?: CallOptions): Promise<boolean> {
+  const { status } = await forge.userCurrentCheckStarring(...splitRepo(repo), { ...options, expect: [404] });
+  return status !== 404;
+}
+
+export async function setStarred(repo: string, starred: boolean): Promise<void> {
+  const options = { repeatable: true };
+  await (starred
+    ? forge.userCurrentPutStar(...splitRepo(repo), options)
+    : forge.userCurrentDeleteStar(...splitRepo(repo), options));
 }

@@ -26,3 +26,55 @@ export interface Repository {
   mergeStyles: MergeStyle[];
   deletesBranchAfterMerge: boolean;
 }
+
+export interface NewRepository {
+  name: string;
+  description: string;
+  private: boolean;
+  withReadme: boolean;
+}
+
+export const NEW_REPOSITORY_DRAFT_KEY = 'new-repository';
+export const MAX_NAME_LENGTH = 100;
+export const MAX_DESCRIPTION_LENGTH = 2048;
+const MAX_WEBSITE_LENGTH = 1024;
+
+export function repositoryNameProblem(typed: string) {
+  const name = typed.trim();
+  if (name === '') return 'nameMissing';
+  if (!/^[\w.-]+$/.test(name)) return 'nameCharacters';
+  if (name.length > MAX_NAME_LENGTH) return 'nameTooLong';
+  if (name.includes('..')) return 'nameDots';
+  return /^[.-]$|\.(git|wiki|rss|atom)$/i.test(name) ? 'nameReserved' : undefined;
+}
+
+export const descriptionProblem = (typed: string) =>
+  [...typed.trim()].length > MAX_DESCRIPTION_LENGTH ? 'descriptionTooLong' : undefined;
+
+/** A website as it is stored, with `https://` supplied. Undefined if it is no web address. */
+export function websiteFrom(typed: string): string | undefined {
+  const text = typed.trim();
+  if (text === '') return '';
+  const address = /^[a-z][a-z\d+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`;
+  const isWeb = /^https?:\/\/[^\s/?#]+\S*$/i.test(address) && address.length <= MAX_WEBSITE_LENGTH;
+  return isWeb ? address : undefined;
+}
+
+export type RepositorySettings = Pick<
+  Repository,
+  'description' | 'website' | 'private' | 'defaultBranch' | 'hasIssues' | 'hasWiki' | 'hasPulls'
+>;
+
+/** Only what differs, because sending an unchanged switch replaces an external tracker or wiki. */
+export function changedSettings(current: RepositorySettings, wanted: Partial<RepositorySettings>) {
+  const changes = Object.entries(wanted).filter(
+    ([name, value]) => value !== undefined && value !== current[name as keyof RepositorySettings],
+  );
+  return Object.fromEntries(changes) as Partial<RepositorySettings>;
+}
+
+/** Why this user cannot add to a repository, whatever the token allows. */
+export function pushObstacle({ archived, canPush }: Repository) {
+  if (archived) return 'archived';
+  return canPush ? undefined : 'noPushRight';
+}
