@@ -84,6 +84,9 @@ export function PagedList<Row>({ list, keyOf, renderRow, empty, header, scope, .
   );
 }
 
+/** A header that keeps the first row off a tab strip. */
+export const ListGap = () => <View style={styles.row} />;
+
 const styles = StyleSheet.create({
   list: { flex: 1 },
   row: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },

@@ -1,4 +1,5 @@
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
+import { routeTo, type Target } from '@/domain/target';
 import { serverStore } from '@/stores/server';
 
 /** Goes back, or to the start where a deep link or a reload left nothing to go back to. */
@@ -19,3 +20,5 @@ export function useLeaveModalFor() {
     router.push(`/(tabs)/${tab}${path}` as Href, { withAnchor: true });
   };
 }
+
+export const openTarget = (target: Target) => router.push(routeTo(target) as Href);

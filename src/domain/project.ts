@@ -1,3 +1,5 @@
+import { webPathTo } from './target';
+
 export interface NewProject {
   title: string;
   description: string;
@@ -17,3 +19,7 @@ export function projectTitleProblem(typed: string) {
   if (length === 0) return 'titleMissing';
   return length > MAX_PROJECT_TITLE_LENGTH ? 'titleTooLong' : undefined;
 }
+
+/** The forge's own page of a repository's projects, of one project, or for a new one. */
+export const projectsWebPath = (repo: string, page?: number | 'new') =>
+  `${webPathTo({ type: 'repository', repo })}/projects${page ? `/${page}` : ''}`;

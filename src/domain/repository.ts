@@ -78,3 +78,43 @@ export function pushObstacle({ archived, canPush }: Repository) {
   if (archived) return 'archived';
   return canPush ? undefined : 'noPushRight';
 }
+
+export const SECTIONS = [
+  'readme',
+  'files',
+  'commits',
+  'releases',
+  'issues',
+  'pulls',
+  'wiki',
+  'projects',
+] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export type SectionAbsence =
+  | { why: 'empty' }
+  | { why: 'off'; section: Exclude<Section, 'readme' | 'files' | 'commits'> }
+  | { why: 'external'; section: 'issues' | 'wiki'; url: string };
+
+/** Why a section has nothing to ask the forge for. It would answer each of these with an error. */
+export function absenceOf(repository: Repository, section: Section): SectionAbsence | undefined {
+  const whenEmpty = repository.empty ? ({ why: 'empty' } as const) : undefined;
+  if (section === 'readme' || section === 'files' || section === 'commits') return whenEmpty;
+  if (section === 'issues' || section === 'wiki') {
+    const url = section === 'issues' ? repository.externalTrackerUrl : repository.externalWikiUrl;
+    if (url) return { why: 'external', section, url };
+  }
+  const { hasReleases, hasIssues, hasPulls, hasWiki, hasProjects } = repository;
+  const on = {
+    releases: hasReleases,
+    issues: hasIssues,
+    pulls: hasPulls,
+    wiki: hasWiki,
+    projects: hasProjects,
+  };
+  if (!on[section]) return { why: 'off', section };
+  return section === 'pulls' || section === 'releases' ? whenEmpty : undefined;
+}
+
+export const matchesSearch = ({ fullName, description }: Repository, text: string) =>
+  `${fullName}\n${description}`.toLowerCase().includes(text.toLowerCase());

@@ -1,0 +1,2 @@
+export { CommitList } from './components/CommitList';
+export { CommitScreen } from './screens/CommitScreen';

@@ -1,0 +1,2 @@
+export { ProjectList } from './components/ProjectList';
+export { newProjectAction, NewProjectScreen } from './screens/NewProjectScreen';

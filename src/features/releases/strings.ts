@@ -1,0 +1,10 @@
+import { defineStrings } from '@/locales/defineStrings';
+
+export const t = defineStrings('releases', {
+  releases: 'Releases',
+  none: 'No releases yet',
+  draft: 'Draft',
+  prerelease: 'Pre-release',
+  openInBrowser: 'Open in browser',
+  openNamed: 'Open in browser: {{title}}',
+});

@@ -1,0 +1,36 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useCallback } from 'react';
+import { Card, Icon, ListGap, openTarget, PagedList, Text } from '@/components';
+import type { WikiEntry } from '@/domain/wiki';
+import { relativeTime } from '@/locales/time';
+import { usePagedQuery } from '@/queries/usePagedQuery';
+import { wikiList } from '@/queries/wiki';
+import { t } from '../strings';
+
+export function WikiList({ repo }: { repo: string }) {
+  const spec = wikiList(repo);
+  const list = usePagedQuery(spec);
+  const renderRow = useCallback(
+    ({ id, title, updatedAt }: WikiEntry) => (
+      <Card
+        leading={<Icon glyph={BookOpen} ink="muted" />}
+        onPress={() => openTarget({ type: 'wiki', repo, page: id })}
+      >
+        <Text variant="title">{title}</Text>
+        <Text variant="caption" ink="muted">
+          {t('updated', { when: relativeTime(updatedAt) })}
+        </Text>
+      </Card>
+    ),
+    [repo],
+  );
+  return (
+    <PagedList
+      list={list}
+      keyOf={spec.keyOf}
+      renderRow={renderRow}
+      header={<ListGap />}
+      empty={{ icon: BookOpen, title: t('none') }}
+    />
+  );
+}
