@@ -6,7 +6,7 @@ import type { CallOptions } from './call';
 import * as forge from './generated/forge';
 import { toPage, toRows } from './mappers';
 
-export const toCommit = ({ sha, commit }: forge.Commit): Commit => ({
+const toCommit = ({ sha, commit }: forge.Commit): Commit => ({
   sha: sha ?? '',
   message: commit?.message ?? '',
   // The commit's own author, since the forge knows no user for an unknown email address.

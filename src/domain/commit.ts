@@ -9,8 +9,6 @@ export interface CommitDetail extends Commit {
   files: { path: string; change: 'added' | 'removed' | 'modified' }[];
 }
 
-export const shortSha = (sha: string) => sha.slice(0, 7);
-
 export function splitMessage(message: string) {
   const [subject = '', ...rest] = message.trim().split(/\r?\n/);
   return { subject, body: rest.join('\n').trim() };

@@ -1,7 +1,8 @@
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import { useCallback } from 'react';
 import { Card, Icon, ListGap, openTarget, PagedList, Text } from '@/components';
-import { shortSha, splitMessage, type Commit } from '@/domain/commit';
+import { splitMessage, type Commit } from '@/domain/commit';
+import { shortSha } from '@/domain/pull';
 import { relativeTime } from '@/locales/time';
 import { commitList } from '@/queries/commits';
 import { usePagedQuery } from '@/queries/usePagedQuery';

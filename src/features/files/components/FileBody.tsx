@@ -3,7 +3,7 @@ import FileSymlink from 'lucide-react-native/icons/file-symlink';
 import FolderGit from 'lucide-react-native/icons/folder-git-2';
 import { EmptyState, openInBrowserAction, openTarget, ScrollBody } from '@/components';
 import { CodeView, HtmlFrame } from '@/components/frame';
-import { shortSha } from '@/domain/commit';
+import { shortSha } from '@/domain/pull';
 import { isImage, nameOf, parentOf, resolvePath, type FilePlace, type RepoFile } from '@/domain/file';
 import { webPathTo } from '@/domain/target';
 import { html } from '@/markup/html';

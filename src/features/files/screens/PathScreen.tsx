@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded, Notice, openInBrowserAction, Screen, type IconAction } from '@/components';
-import { shortSha } from '@/domain/commit';
+import { shortSha } from '@/domain/pull';
 import { isFailure } from '@/domain/failure';
 import { joinPath, nameOf, parentOf, placeOnBranch, type FilePlace } from '@/domain/file';
 import { fileDraftKey } from '@/domain/fileDraft';

@@ -1,8 +1,9 @@
-import Eye from 'lucide-react-native/icons/eye';
+import Bell from 'lucide-react-native/icons/bell';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Pill, showFailure, Text } from '@/components';
 import type { Repository } from '@/domain/repository';
+import { useWatch } from '@/queries/inbox';
 import { useStar } from '@/queries/star';
 import { useWriteBlock } from '@/queries/useAccount';
 import { space } from '@/styles';
@@ -10,6 +11,7 @@ import { t } from '../strings';
 
 export function RepositorySummary({ repo, repository }: { repo: string; repository?: Repository }) {
   const star = useStar(repo, showFailure);
+  const watch = useWatch(repo);
   const starBlock = useWriteBlock('user', 'repository');
   return (
     <View style={styles.summary}>
@@ -21,6 +23,15 @@ export function RepositorySummary({ repo, repository }: { repo: string; reposito
           {repository && star.offered && <Text ink="muted">{t('stars', { count: repository.stars })}</Text>}
         </View>
       </View>
+      <IconButton
+        icon={Bell}
+        label={t('watch')}
+        ink={watch.watching ? 'accent' : 'text'}
+        toggled={watch.watching ?? false}
+        disabled={watch.watching === undefined}
+        blockedBy={watch.blockedBy}
+        onPress={() => void watch.setWatching(!watch.watching).catch(showFailure)}
+      />
       {star.offered && (
         <IconButton
           icon={Star}

@@ -1,0 +1,1 @@
+export { NewRepositoryScreen as default } from '@/features/repositories';

@@ -1,0 +1,5 @@
+import { RepositoryRoute } from '@/shell';
+
+export default function RepositoryHomeRoute() {
+  return <RepositoryRoute opensAt="readme" />;
+}

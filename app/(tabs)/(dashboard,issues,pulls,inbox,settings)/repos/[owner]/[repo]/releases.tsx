@@ -1,0 +1,5 @@
+import { RepositoryRoute } from '@/shell';
+
+export default function ReleasesRoute() {
+  return <RepositoryRoute opensAt="releases" />;
+}

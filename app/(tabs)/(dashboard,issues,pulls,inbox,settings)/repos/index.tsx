@@ -1,0 +1,1 @@
+export { RepositoryListScreen as default } from '@/features/repositories';

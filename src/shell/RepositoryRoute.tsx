@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import type { Section } from '@/domain/repository';
+import { CommitList } from '@/features/commits';
+import { FolderList, newFileAction, ReadmeView } from '@/features/files';
+import { newProjectAction, ProjectList } from '@/features/projects';
+import { ReleaseList } from '@/features/releases';
+import { RepositoryScreen, type SectionContents } from '@/features/repositories';
+import { RepositoryItemList } from '@/features/triage';
+import { newWikiPageAction, WikiList } from '@/features/wiki';
+import { useRepository } from '@/queries/repository';
+import { usePushBlock } from '@/queries/usePushBlock';
+import { useRepositoryParams } from './repositoryParams';
+
+/** A repository's screen, with each tab filled by the feature that owns it. */
+export function RepositoryRoute({ opensAt }: { opensAt: Section }) {
+  const { repo } = useRepositoryParams();
+  const [section, setSection] = useState(opensAt);
+  const repository = useRepository(repo).data;
+  const blockedBy = usePushBlock(repository);
+  const projectBlock = usePushBlock(repository, 'issue');
+  const top = { repo, path: '' };
+
+  const contents: SectionContents = {
+    readme: { body: <ReadmeView repo={repo} /> },
+    files: { body: <FolderList place={top} />, add: { ...newFileAction(top), blockedBy } },
+    commits: { body: <CommitList repo={repo} /> },
+    releases: { body: <ReleaseList repo={repo} /> },
+    issues: { body: <RepositoryItemList repo={repo} kind="issue" /> },
+    pulls: { body: <RepositoryItemList repo={repo} kind="pull" /> },
+    wiki: { body: <WikiList repo={repo} />, add: { ...newWikiPageAction(repo), blockedBy } },
+    projects: {
+      body: <ProjectList repo={repo} />,
+      add: { ...newProjectAction(repo), blockedBy: projectBlock },
+    },
+  };
+  return <RepositoryScreen repo={repo} section={section} onSection={setSection} contents={contents} />;
+}
