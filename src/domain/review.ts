@@ -42,3 +42,13 @@ export function standings(reviews: Review[], authorId: number): Review[] {
 
 export const countApprovals = (reviews: Review[]) =>
   reviews.filter(({ state, official, dismissed }) => state === 'approve' && official && !dismissed).length;
+
+/** Gathers the comments on each line, in the order in which the lines were first commented on. */
+export function byLine(comments: readonly LineComment[]): [LineComment, ...LineComment[]][] {
+  const groups = new Map<string, [LineComment, ...LineComment[]]>();
+  for (const comment of comments) {
+    const key = JSON.stringify([comment.path, comment.side, comment.line, comment.code.at(-1)]);
+    if (!groups.get(key)?.push(comment)) groups.set(key, [comment]);
+  }
+  return [...groups.values()];
+}

@@ -15,7 +15,10 @@ export interface Prefetch {
 }
 
 let current: { hash: string; onBytes(bytes: number): void } | null = null;
-let latestPlan = 0;
+
+/** Another tab of the open screen is a likelier next tap than another screen, so its plan goes first. */
+type Purpose = 'thisScreen' | 'nextScreen';
+const plans = new Map<Purpose, object>();
 
 export const prefetchOf = <Data, Key extends QueryKey>(
   options: FetchQueryOptions<Data, Error, Data, Key>,
@@ -32,16 +35,21 @@ export function callOptions(context: { queryKey: QueryKey; signal: AbortSignal }
 
 const isBusy = () => current !== null || queryClient.isFetching() + queryClient.isMutating() > 0;
 
-/** Reads ahead, in order, whenever nothing else is being read. A new plan replaces the last. */
-export function prefetchWhenIdle(plan: Prefetch[]): () => void {
-  const id = ++latestPlan;
+/** Reads ahead, in order, whenever nothing else is being read. A new plan replaces the last of its purpose. */
+export function prefetchWhenIdle(plan: Prefetch[], purpose: Purpose = 'nextScreen'): () => void {
+  const id = {};
+  plans.set(purpose, id);
   let spent = 0;
-  const isWanted = () => id === latestPlan && spent < BUDGET_BYTES && !linkStore.getState().offline;
+  const isWanted = () => plans.get(purpose) === id && spent < BUDGET_BYTES && !linkStore.getState().offline;
+  const mustWait = () => isBusy() || (purpose === 'nextScreen' && plans.has('thisScreen'));
+  function end(): void {
+    if (plans.get(purpose) === id) plans.delete(purpose);
+  }
 
   void (async () => {
     for (const { queryKey, run } of plan) {
       do await new Promise((resolve) => setTimeout(resolve, IDLE_CHECK_MS));
-      while (isWanted() && isBusy());
+      while (isWanted() && mustWait());
       if (!isWanted()) return;
 
       current = {
@@ -56,9 +64,7 @@ export function prefetchWhenIdle(plan: Prefetch[]): () => void {
       await run();
       current = null;
     }
-  })();
+  })().finally(end);
 
-  return () => {
-    if (id === latestPlan) latestPlan++;
-  };
+  return end;
 }

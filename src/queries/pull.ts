@@ -9,7 +9,6 @@ import { currentServer } from '@/stores/server';
 import { queryClient } from './client';
 import { callOptions, prefetchOf, type Prefetch } from './prefetch';
 
-const READ_AHEAD_FRESH_MS = 30_000;
 const COMMENT_READS_AT_ONCE = 4;
 
 const keyOf = (item: ItemRef) => ['pull', itemKey(item)] as const;
@@ -63,6 +62,6 @@ export const refreshPull = (item: ItemRef) => queryClient.invalidateQueries({ qu
 
 /** What the top of a pull request's conversation shows. */
 export const pullPrefetch = (item: ItemRef): Prefetch[] => [
-  prefetchOf({ ...pullQuery(item), staleTime: READ_AHEAD_FRESH_MS }),
-  prefetchOf({ ...reviewsQuery(item), staleTime: READ_AHEAD_FRESH_MS }),
+  prefetchOf(pullQuery(item)),
+  prefetchOf(reviewsQuery(item)),
 ];

@@ -3,12 +3,13 @@ import { queryOptions } from '@tanstack/react-query';
 import { fetchCommentFiles } from '@/api/comments';
 import { fetchItemDetail, fetchTimeline } from '@/api/timeline';
 import type { Attachment } from '@/domain/comment';
-import { itemKey, type ItemRef } from '@/domain/item';
+import { itemKey, type ItemKind, type ItemRef } from '@/domain/item';
 import type { ItemDetail } from '@/domain/timeline';
 
 import { queryClient, savedQueries } from './client';
 import { noteItem } from './itemEdits';
 import { callOptions, prefetchOf, type Prefetch } from './prefetch';
+import { pullPrefetch } from './pull';
 import { repositoryQuery } from './repository';
 
 export const itemDetailQuery = (ref: ItemRef) =>
@@ -52,7 +53,7 @@ export const commentFilesQuery = (ref: ItemRef) =>
   });
 
 /** Reads a thread ahead, unless the saved copy is as new as the row that leads to it. */
-export function threadPrefetch(item: ItemRef & { updatedAt?: string }): Prefetch[] {
+export function threadPrefetch(item: ItemRef & { updatedAt?: string; kind?: ItemKind }): Prefetch[] {
   const detail = prefetchOf(itemDetailQuery(item));
   function isCurrent(): boolean {
     const saved = savedQueries.read<ItemDetail>(detail.queryKey)?.item.updatedAt;
@@ -65,6 +66,7 @@ export function threadPrefetch(item: ItemRef & { updatedAt?: string }): Prefetch
   // The detail comes after the timeline, as its date vouches for both.
   return [
     unlessCurrent(prefetchOf(timelineQuery(item))),
+    ...(item.kind === 'pull' ? pullPrefetch(item).map(unlessCurrent) : []),
     unlessCurrent(detail),
     prefetchOf(repositoryQuery(item.repo)),
   ];

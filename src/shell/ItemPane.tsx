@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ItemKind, ItemRef } from '@/domain/item';
 import { splitRepo } from '@/domain/target';
-import { ItemScreen, type ItemScreenProps } from '@/features/thread';
+import { ItemScreen, useThreadItem, type ItemScreenProps } from '@/features/thread';
 import { UnknownRouteScreen } from './fallbackScreens';
+import { PullPane } from './PullPane';
 
 export interface ItemPaneProps extends Omit<ItemScreenProps, 'extras'> {
   /** It sits beside a list, and so has no route of its own for Next and Previous to change. */
@@ -17,6 +18,8 @@ function stepInPlace({ repo: fullName, number }: ItemRef): void {
 
 /** An issue or a pull request, on its own screen or beside a tablet's list. */
 export function ItemPane({ embedded, onStep = embedded ? undefined : stepInPlace, ...item }: ItemPaneProps) {
+  const known = useThreadItem(item);
+  if ((known ?? item).kind === 'pull') return <PullPane {...item} item={known} onStep={onStep} />;
   return <ItemScreen {...item} onStep={onStep} />;
 }
 

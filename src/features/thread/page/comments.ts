@@ -3,8 +3,8 @@ import type { Person } from '@/domain/person';
 import { avatarHtml } from '@/markup/avatar';
 import { html, type SafeHtml } from '@/markup/html';
 import { renderMarkdown } from '@/markup/markdown';
+import { timeHtml } from '@/markup/time';
 import { t } from '../strings';
-import { timeHtml } from './events';
 
 /** The frame reports a tap on a comment's options under this name. */
 export const OPTIONS_ACTION = 'comment-options';

@@ -1,8 +1,8 @@
 import { webPathTo } from '@/domain/target';
 import type { EventEntry, EventRun } from '@/domain/timeline';
-import { relativeTime } from '@/locales/time';
 import { avatarHtml } from '@/markup/avatar';
 import { html, type SafeHtml } from '@/markup/html';
+import { timeHtml } from '@/markup/time';
 import { labelInk } from '@/styles';
 import { eventSentences, eventText, t } from '../strings';
 
@@ -13,8 +13,6 @@ const SHOWN_NAMES = 2;
 const STATE_CHANGES = ['close', 'reopen', 'merge_pull'];
 // Marks where HTML goes in a sentence, so that nobody's words pass through the translator.
 const SLOTS = { subject: '<subject>', formerly: '<formerly>' };
-
-export const timeHtml = (moment: string) => html`<time datetime="${moment}">${relativeTime(moment)}</time>`;
 
 function commitsHtml({ commits = [], reversed, target }: EventEntry, repo: string): SafeHtml {
   // A forced push lists the old head and the new one.

@@ -1,0 +1,12 @@
+import type { ItemRef } from '@/domain/item';
+import type { Revision } from '@/domain/pull';
+import { blankReview, reviewDraftKey, tiedTo, type ReviewDraft } from '@/domain/reviewDraft';
+import { useDraft } from '@/queries/useDraft';
+
+export type ChangeDraft = (change: (draft: ReviewDraft) => ReviewDraft) => void;
+
+/** The draft review. Every change ties it to the revision on screen. */
+export function useReviewDraft(item: ItemRef, revision: Revision): [ReviewDraft, ChangeDraft] {
+  const [draft, setDraft] = useDraft(reviewDraftKey(item), blankReview);
+  return [draft, (change) => setDraft((current) => tiedTo(change(current), revision))];
+}

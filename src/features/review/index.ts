@@ -1,0 +1,1 @@
+export { usePullParts } from './hooks/usePullParts';
