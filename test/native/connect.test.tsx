@@ -5,6 +5,7 @@ import { readScopes } from '../forge/seed';
 import {
   act,
   findButton,
+  fireEvent,
   findText,
   openApp,
   openSignedIn,
@@ -68,7 +69,7 @@ test('acceptance 12: Sign out shows Welcome and leaves no token, cache or draft'
   await openSignedIn(standIn);
   await findText('The valve sticks open');
   act(() => saveDraft('comment:alice/garden#1', 'Half a thought'));
-  await press('Settings');
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await press('Sign out');
   await press('Confirm sign out');
   await findButton('Connect server');

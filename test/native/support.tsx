@@ -1,4 +1,7 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
 
 import { checkToken, signIn, signOut } from '@/connection/signIn';
 
@@ -11,7 +14,6 @@ export { act, fireEvent, screen };
 export function withStandIn(options?: Parameters<typeof startStandIn>[0]): StandIn {
   const standIn = {} as StandIn;
   beforeEach(async () => {
-    jest.useRealTimers();
     Object.assign(standIn, await startStandIn(options));
   });
   afterEach(async () => {
@@ -22,13 +24,13 @@ export function withStandIn(options?: Parameters<typeof startStandIn>[0]): Stand
   return standIn;
 }
 
-/** Draws the whole app at a route. Time is real, because the forge's replies are. */
-export function openApp(initialUrl = '/') {
-  const app = renderRouter('./app', { initialUrl });
-  // The router's helper turns on fake timers, and what it set during the first render must still fire.
-  act(() => void jest.runOnlyPendingTimers());
-  jest.useRealTimers();
-  return app;
+/** Draws the whole app at a route. Unlike `renderRouter` it keeps time real, as the forge's replies are. */
+export function openApp(location = '/') {
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  const app = render(<ExpoRoot context={getMockContext('./app')} location={location} />);
+  // Replies arrive when they will, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return { ...app, getPathname: () => store.getRouteInfo().pathname };
 }
 
 /** Signs in as Alice without the setup screens, then draws the app. */

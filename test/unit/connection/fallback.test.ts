@@ -4,9 +4,8 @@ import { timings } from '@/api/timings';
 
 import { phone, setNetwork } from '../../fakes/phone';
 import { eventually } from '../../forge/client';
-import { startGitea as startForge } from '../../forge/gitea';
 import { faults } from '../../relay/relay';
-import { createWorld, launchApp, withToken, type World } from './harness';
+import { createWorld, launchApp, startForge, withToken, type World } from './harness';
 
 let forge, app, home, away, world: World;
 const active = () => app.currentServer().activeEndpoint;

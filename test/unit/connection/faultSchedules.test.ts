@@ -4,9 +4,8 @@ import fc from 'fast-check';
 
 import { setNetwork } from '../../fakes/phone';
 import { eventually } from '../../forge/client';
-import { startGitea as startForge } from '../../forge/gitea';
 import { faults } from '../../relay/relay';
-import { createWorld, launchApp, withToken, type World } from './harness';
+import { createWorld, launchApp, startForge, withToken, type World } from './harness';
 
 const numRuns = Number(process.env.SCHEDULES ?? 20);
 const seed = Number(process.env.SEED ?? 1);

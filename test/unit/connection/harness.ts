@@ -1,7 +1,13 @@
 import { resetPhone, restartApp } from '../../fakes/phone';
 import type { Forge } from '../../forge/forge';
+import { startGitea } from '../../forge/gitea';
+import { findGitea } from '../../forge/programs';
 import { createAccount, unique } from '../../forge/seed';
+import { startMemoryForge } from '../../memory-forge/server';
 import { startRelay } from '../../relay/relay';
+
+// `npm test` says so when there is no Gitea, and fails under CI.
+export const startForge = () => (findGitea() ? startGitea() : startMemoryForge());
 
 /** Starts the app's headless layers as a new process would, with every wait `speedUp` times shorter. */
 export function launchApp(speedUp = 1) {

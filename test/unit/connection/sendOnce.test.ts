@@ -1,7 +1,6 @@
 import { eventually } from '../../forge/client';
-import { startGitea as startForge } from '../../forge/gitea';
 import { faults } from '../../relay/relay';
-import { createWorld, launchApp, type World } from './harness';
+import { createWorld, launchApp, startForge, type World } from './harness';
 
 let forge, app, world: World;
 const posts = { method: 'POST', times: 1 };
