@@ -68,7 +68,7 @@ test('acceptance 3: pulling to refresh loads through the fallback when the prima
 test('acceptance 12: Sign out shows Welcome and leaves no token, cache or draft', async () => {
   await openSignedIn(standIn);
   await findText('The valve sticks open');
-  act(() => saveDraft('comment:alice/garden#1', 'Half a thought'));
+  act(() => saveDraft('comment:1', 'Half a thought'));
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await press('Sign out');
   await press('Confirm sign out');

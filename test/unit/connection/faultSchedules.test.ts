@@ -50,7 +50,8 @@ afterAll(() => world.stop().then(forge.stop));
 async function play(steps, survivor: 'home' | 'away') {
   const { home, away } = world;
   await Promise.all([home.heal(), away.heal()]);
-  const item = { repo: world.repo.fullName, number: (await world.repo.createIssue('Schedule')).number };
+  const { id, number } = await world.repo.createIssue('Schedule');
+  const item = { id, number, repo: world.repo.fullName };
   let app = await world.signIn({ speedUp: SPEED_UP });
   let stopWatching = app.watchConnection();
   const key = app.commentDraftKey(item);

@@ -33,17 +33,14 @@ test('version 1 opens whole', async () => {
     'settings',
     stored({ server: { version: 1, state: { server } }, preferences: { version: 1, state: preferences } }),
   );
-  phone.storage.set(
-    'drafts',
-    stored({ 'comment%3Aalice%2Fgarden%2312': { version: 1, value: 'Half a thought', attempt } }),
-  );
+  phone.storage.set('drafts', stored({ 'comment%3A12': { version: 1, value: 'Half a thought', attempt } }));
   phone.keychain.set('forge-secrets', {
     value: JSON.stringify({ version: 1, serverId: 'server-1', ...secrets }),
   });
   restartApp();
 
   const { readDraft, readAttempt } = require('@/stores/drafts');
-  const key = require('@/domain/comment').commentDraftKey({ repo: 'Alice/Garden', number: 12 });
+  const key = require('@/domain/comment').commentDraftKey({ id: 12 });
   expect(require('@/stores/server').currentServer()).toEqual(server);
   expect(require('@/stores/preferences').preferencesStore.getState()).toEqual(preferences);
   expect(await require('@/stores/secrets').readSecrets('server-1')).toEqual(secrets);
