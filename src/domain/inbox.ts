@@ -25,6 +25,9 @@ export interface InboxItem {
 export const REASONS = ['reviewRequested', 'assigned', 'mentioned', 'mine'] as const;
 export type Reason = (typeof REASONS)[number];
 
+/** A generous bound on how long after an event the forge updates its thread. */
+export const INBOX_LAG_SECONDS = 60;
+
 export const toSeconds = (time: string | undefined) => Math.floor(Date.parse(time ?? '') / 1000) || 0;
 export const fromSeconds = (seconds: number) => new Date(seconds * 1000).toISOString();
 

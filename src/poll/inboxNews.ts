@@ -1,12 +1,11 @@
 import { fetchComments } from '@/api/comments';
 import { fetchInbox, fetchWholeInbox } from '@/api/inbox';
 import { isFailure } from '@/domain/failure';
-import { fromSeconds, itemOf, newestOf, toSeconds, type InboxItem } from '@/domain/inbox';
+import { fromSeconds, INBOX_LAG_SECONDS, itemOf, newestOf, toSeconds, type InboxItem } from '@/domain/inbox';
 import { pollStore, type InboxCursor, type Sighting } from '@/stores/pollState';
 import { currentServer } from '@/stores/server';
 
 import { missedSince, type Findings, type News } from './findings';
-import { isOwnMark } from './markUnread';
 import { threadMessage } from './messages';
 import type { Turn } from './turn';
 
@@ -43,28 +42,27 @@ export async function inboxBaseline(): Promise<InboxCursor> {
 }
 
 /** The latest comment changes without news too: with the user's own reply, or on a muted thread. */
-async function hasReplyInSameSecond(row: InboxItem, known: Sighting): Promise<boolean> {
+async function hasReplyAfter(commentId: number, row: InboxItem): Promise<boolean> {
   const item = itemOf(row);
-  if (!item || row.commentId <= known.commentId) return false;
-  const comments = await fetchComments(item, fromSeconds(row.updatedAt - 1)).catch((error: unknown) => {
+  if (!item || row.commentId <= commentId) return false;
+  const since = fromSeconds(row.updatedAt - INBOX_LAG_SECONDS);
+  const comments = await fetchComments(item, since).catch((error: unknown) => {
     if (isFailure(error, 'notFound', 'forbidden', 'scope')) return [];
     throw error;
   });
   const me = currentServer().user.id;
   return comments.some(
-    ({ id, author, createdAt }) =>
-      id > known.commentId && author.id !== me && toSeconds(createdAt) <= row.updatedAt,
+    ({ id, author, createdAt }) => id > commentId && author.id !== me && toSeconds(createdAt) <= row.updatedAt,
   );
 }
 
+/** A new time is news unless this app caused it. A known time may still hide a reply in the same second. */
 async function isNews(row: InboxItem, { seen }: InboxCursor): Promise<boolean> {
+  const sighting = seen[row.id];
   const mark = pollStore.getState().ownMarks[row.id];
-  if (isOwnMark(row, mark)) return false;
-  const known = seen[row.id];
-  if (known?.updatedAt === row.updatedAt) return hasReplyInSameSecond(row, known);
-  return mark?.updatedAt === row.updatedAt
-    ? hasReplyInSameSecond(row, { ...row, commentId: mark.commentId })
-    : true;
+  const isMarkTime = mark?.updatedAt === null ? mark.status === row.status : mark?.updatedAt === row.updatedAt;
+  if (!isMarkTime && sighting?.updatedAt !== row.updatedAt) return true;
+  return hasReplyAfter(Math.max(sighting?.commentId ?? 0, mark?.commentId ?? 0), row);
 }
 
 /** With `closing`, the cursor's second is known to be over, and is not read again. */

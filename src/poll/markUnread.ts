@@ -27,11 +27,7 @@ async function readAgain(rows: InboxItem[]): Promise<InboxItem[]> {
   return rows.map((row) => byId.get(row.id) ?? { ...row, unread: false });
 }
 
-export const isOwnMark = (row: InboxItem, mark: OwnMark | undefined) =>
-  mark !== undefined &&
-  (mark.updatedAt === null
-    ? mark.commentId === row.commentId && mark.status === row.status
-    : mark.updatedAt === row.updatedAt && mark.commentId === row.commentId);
+const isUntouched = (row: InboxItem, mark?: OwnMark) => mark?.commentId === row.commentId && mark.status === row.status;
 
 /**
  * Marks threads unread without the poll taking their new times for activity, and resolves to those
@@ -42,17 +38,18 @@ export const markUnreadQuietly = (rows: InboxItem[]) =>
     // A thread that is unread already has real activity, which must still notify.
     const read = (await readAgain(rows)).filter(({ unread, pinned }) => !unread && !pinned);
     const marks: Record<number, OwnMark> = {};
-    const saveMarks = () => save(({ ownMarks }) => ({ ownMarks: { ...ownMarks, ...marks } }));
     for (const { id, commentId, status } of read) marks[id] = { commentId, status, updatedAt: null };
-    saveMarks();
+    save(({ ownMarks }) => ({ ownMarks: { ...ownMarks, ...marks } }));
 
     async function settle(): Promise<InboxItem[]> {
       const now = await readAgain(read);
-      const marked = now.filter((row) => row.unread && isOwnMark(row, marks[row.id]));
-      // No thread has the time 0, so these marks excuse nothing.
-      for (const { id, commentId, status } of now) marks[id] = { commentId, status, updatedAt: 0 };
-      for (const { id, commentId, status, updatedAt } of marked) marks[id] = { commentId, status, updatedAt };
-      saveMarks();
+      const marked = now.filter((row) => row.unread && isUntouched(row, marks[row.id]));
+      save((state) => {
+        const ownMarks = { ...state.ownMarks };
+        for (const { id } of now) delete ownMarks[id];
+        for (const { id, commentId, status, updatedAt } of marked) ownMarks[id] = { commentId, status, updatedAt };
+        return { ownMarks };
+      });
       return marked;
     }
 

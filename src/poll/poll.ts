@@ -15,7 +15,7 @@ import { takeTurn, type Turn } from './turn';
 const MAX_SINGLE_POSTS = 10;
 /** Each thread in the cursor's second adds 2.5 kB to every later poll, until that second is closed. */
 const MAX_THREADS_REREAD = 2;
-const SECOND_OVER_MS = 1200;
+export const SECOND_OVER_MS = 1200;
 
 const newsListeners = new Set<() => void>();
 
@@ -37,11 +37,21 @@ async function feedCursor(turn: Turn) {
   return feed;
 }
 
+const isCrowded = ({ seen }: InboxCursor) => Object.keys(seen).length > MAX_THREADS_REREAD;
+const untilSecondIsOver = () => new Promise((resolve) => setTimeout(resolve, SECOND_OVER_MS));
+
 /** Notes what is already there, if that has not been done. A poll tries again if this fails. */
 export async function takeBaseline(): Promise<void> {
   const { inbox, feed } = pollStore.getState();
   if (inbox && feed) return;
-  await takeTurn((turn) => Promise.allSettled([inboxCursor(turn), feedCursor(turn)])).catch(() => undefined);
+  await takeTurn(async (turn) => {
+    await Promise.allSettled([inboxCursor(turn), feedCursor(turn)]);
+    const cursor = pollStore.getState().inbox;
+    if (!cursor || !isCrowded(cursor)) return;
+    await untilSecondIsOver();
+    const findings = await findInboxNews(cursor, turn, true);
+    if (findings.news.length === 0) findings.finish();
+  }).catch(() => undefined);
 }
 
 /** One poll: it posts up to ten notifications, and a summary for the rest. */
@@ -69,8 +79,8 @@ class Run {
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 
     const cursor = await inboxCursor(turn);
-    if (Object.keys(cursor.seen).length <= MAX_THREADS_REREAD) return;
-    await new Promise((resolve) => setTimeout(resolve, SECOND_OVER_MS));
+    if (!isCrowded(cursor)) return;
+    await untilSecondIsOver();
     await this.deliver([await this.readInbox(cursor, true)]);
   }
 

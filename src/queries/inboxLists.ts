@@ -61,5 +61,5 @@ queryClient.getQueryCache().subscribe((event) => {
     if (keys.size !== held.size || [...keys].some((key) => !held.has(key)))
       unreadKeysStore.setState({ keys });
     if (fetched && !countsAgree()) void refreshCount();
-  }
+  } else if (fetched && queryKey.join() === fullList.queryKey.join()) void refreshCount();
 });

@@ -3,14 +3,12 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { fetchConcerns } from '@/api/inbox';
-import { newestOf, oldestOf, REASONS, type InboxItem, type Reason } from '@/domain/inbox';
+import { INBOX_LAG_SECONDS, newestOf, oldestOf, REASONS, type InboxItem, type Reason } from '@/domain/inbox';
 
 import { queryClient } from './client';
 import { callOptions } from './prefetch';
 
 const FRESH_MS = 5 * 60_000;
-/** A thread is updated a little after its item. */
-const LAG_SECONDS = 60;
 /** Lets the rows draw, and a quick tap have the network. */
 const START_DELAY_MS = 150;
 
@@ -28,7 +26,7 @@ const reasonsQuery = (oldest: number, newest: number) => ({
     const options = callOptions(context);
     const found = await Promise.all(
       REASONS.map(async (reason) =>
-        (await fetchConcerns(reason, oldest - LAG_SECONDS, options)).map((key) => [key, reason] as const),
+        (await fetchConcerns(reason, oldest - INBOX_LAG_SECONDS, options)).map((key) => [key, reason] as const),
       ),
     );
     // The most pressing reason is written last, and so wins.

@@ -1,9 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { orderByRepository, subjectKey, type InboxItem } from '@/domain/inbox';
 import { fullList, unreadList } from '@/queries/inboxLists';
 import { useReasons } from '@/queries/inboxReasons';
-import { usePagedQuery } from '@/queries/usePagedQuery';
+import { listQuery, usePagedQuery } from '@/queries/usePagedQuery';
 
 export const VIEWS = ['unread', 'all', 'needsMe'] as const;
 export type InboxView = (typeof VIEWS)[number];
@@ -15,6 +16,8 @@ const SCREENFUL = 15;
 export function useInboxRows(view: InboxView, keptKey: string | null) {
   const spec = view === 'all' ? fullList : unreadList;
   const list = usePagedQuery(spec);
+  // Other screens' unread dots come from this list, so it stays fresh under every chip.
+  useQuery({ ...listQuery(unreadList), notifyOnChangeProps: [] });
   const reasons = useReasons(list.rows);
   const { byItem } = reasons;
   const narrows = view === 'needsMe';
