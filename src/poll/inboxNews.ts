@@ -52,7 +52,8 @@ async function hasReplyAfter(commentId: number, row: InboxItem): Promise<boolean
   });
   const me = currentServer().user.id;
   return comments.some(
-    ({ id, author, createdAt }) => id > commentId && author.id !== me && toSeconds(createdAt) <= row.updatedAt,
+    ({ id, author, createdAt }) =>
+      id > commentId && author.id !== me && toSeconds(createdAt) <= row.updatedAt,
   );
 }
 
@@ -60,7 +61,8 @@ async function hasReplyAfter(commentId: number, row: InboxItem): Promise<boolean
 async function isNews(row: InboxItem, { seen }: InboxCursor): Promise<boolean> {
   const sighting = seen[row.id];
   const mark = pollStore.getState().ownMarks[row.id];
-  const isMarkTime = mark?.updatedAt === null ? mark.status === row.status : mark?.updatedAt === row.updatedAt;
+  const isMarkTime =
+    mark?.updatedAt === null ? mark.status === row.status : mark?.updatedAt === row.updatedAt;
   if (!isMarkTime && sighting?.updatedAt !== row.updatedAt) return true;
   return hasReplyAfter(Math.max(sighting?.commentId ?? 0, mark?.commentId ?? 0), row);
 }

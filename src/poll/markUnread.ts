@@ -27,7 +27,8 @@ async function readAgain(rows: InboxItem[]): Promise<InboxItem[]> {
   return rows.map((row) => byId.get(row.id) ?? { ...row, unread: false });
 }
 
-const isUntouched = (row: InboxItem, mark?: OwnMark) => mark?.commentId === row.commentId && mark.status === row.status;
+const isUntouched = (row: InboxItem, mark?: OwnMark) =>
+  mark?.commentId === row.commentId && mark.status === row.status;
 
 /**
  * Marks threads unread without the poll taking their new times for activity, and resolves to those
@@ -47,7 +48,8 @@ export const markUnreadQuietly = (rows: InboxItem[]) =>
       save((state) => {
         const ownMarks = { ...state.ownMarks };
         for (const { id } of now) delete ownMarks[id];
-        for (const { id, commentId, status, updatedAt } of marked) ownMarks[id] = { commentId, status, updatedAt };
+        for (const { id, commentId, status, updatedAt } of marked)
+          ownMarks[id] = { commentId, status, updatedAt };
         return { ownMarks };
       });
       return marked;

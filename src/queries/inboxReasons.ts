@@ -26,7 +26,9 @@ const reasonsQuery = (oldest: number, newest: number) => ({
     const options = callOptions(context);
     const found = await Promise.all(
       REASONS.map(async (reason) =>
-        (await fetchConcerns(reason, oldest - INBOX_LAG_SECONDS, options)).map((key) => [key, reason] as const),
+        (await fetchConcerns(reason, oldest - INBOX_LAG_SECONDS, options)).map(
+          (key) => [key, reason] as const,
+        ),
       ),
     );
     // The most pressing reason is written last, and so wins.

@@ -10,10 +10,14 @@ export async function unreadTitles(user: Client): Promise<string[]> {
 export const untilUnread = (user: Client, count: number) =>
   eventually(async () => (await user.get('/notifications/new')).new === count);
 
-export const threadTitled = (user: Client, title: string) =>
-  eventually(async () =>
-    (await user.get('/notifications?all=true&limit=50')).find(({ subject }) => subject.title === title),
-  );
+export async function threadTitled(user: Client, title: string) {
+  for (let page = 1; ; page++) {
+    const threads = await user.get(`/notifications?all=true&limit=50&page=${page}`);
+    if (threads.length === 0) throw new Error(`No thread is titled "${title}"`);
+    const found = threads.find(({ subject }) => subject.title === title);
+    if (found) return found;
+  }
+}
 
 /** Does something to a thread in a later second than its last change, and waits until the inbox has it. */
 export async function bumpThread(user: Client, title: string, act: () => Promise<unknown>) {

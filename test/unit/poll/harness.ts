@@ -27,7 +27,8 @@ export async function createPollWorld(forge: Forge) {
     bob,
     asBob: world.repo.as(bob),
     gateway: new RecordingGateway(),
-    release: (name: string, by = bob) => by.post(`${world.repo.path}/releases`, { tag_name: unique('v'), name }),
+    release: (name: string, by = bob) =>
+      by.post(`${world.repo.path}/releases`, { tag_name: unique('v'), name }),
 
     /** Signs in and takes the baseline, as the app does after setup. */
     async setUp(token?: string) {

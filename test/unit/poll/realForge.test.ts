@@ -25,12 +25,15 @@ async function expectCheapPoll() {
   expect(world.away.requests).toEqual([]);
 }
 
-test.each([0, 1, 2, 25])('after %i new threads, a poll that finds nothing stays in its budget', async (count) => {
-  await world.setUp();
-  await openIssues(count);
-  expect(await world.gateway.trigger()).toHaveLength(Math.min(count, 11));
-  await expectCheapPoll();
-});
+test.each([0, 1, 2, 25])(
+  'after %i new threads, a poll that finds nothing stays in its budget',
+  async (count) => {
+    await world.setUp();
+    await openIssues(count);
+    expect(await world.gateway.trigger()).toHaveLength(Math.min(count, 11));
+    await expectCheapPoll();
+  },
+);
 
 test('the first poll after setup stays in its budget, however much was unread', async () => {
   await openIssues(25);

@@ -1,0 +1,69 @@
+import { waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { phone, tapNotification } from '../fakes/phone';
+import { unreadTitles } from '../forge/inbox';
+import { act, findButton, findText, fireEvent, openSignedIn, press, screen, withStandIn } from './support';
+
+const standIn = withStandIn();
+const until = (check: () => unknown) => waitFor(check, { timeout: 30_000 });
+const untilUnread = (titles: string[]) =>
+  until(async () => expect(await unreadTitles(standIn.alice)).toEqual(titles));
+
+test("marks a row read with a screen reader's action, undoes it, and opens another", async () => {
+  const app = await openSignedIn(standIn, '/inbox');
+  fireEvent(await findButton(/The valve sticks open/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'right' },
+  });
+  expect(screen.queryByText('The valve sticks open')).toBeNull();
+  await untilUnread(['Add a rain sensor']);
+
+  fireEvent.press(await findText('Undo'));
+  await untilUnread(['Add a rain sensor', 'The valve sticks open']);
+
+  await press(/Add a rain sensor/);
+  expect(app.getPathname()).toBe('/repos/alice/garden/pulls/2');
+  await untilUnread(['The valve sticks open']);
+});
+
+test('a tap that starts the app opens the item, reads it, and Back leads into the app', async () => {
+  tapNotification({
+    identifier: 'alice/garden#2',
+    content: { data: { deepLink: '/repos/alice/garden/pulls/2' } },
+    trigger: null,
+  });
+  const app = await openSignedIn(standIn);
+
+  await until(() => expect(app.getPathname()).toBe('/repos/alice/garden/pulls/2'));
+  expect(phone.lastTap).toBeNull();
+  await untilUnread(['The valve sticks open']);
+  await press('Back');
+  expect(app.getPathname()).toBe('/');
+});
+
+test('asks once after setup, then polls, and a tap opens the item', async () => {
+  const app = await openSignedIn(standIn);
+  await findText('Hear of new activity');
+  expect(phone.permissionRequests).toBe(0);
+  await press('Allow notifications');
+  await until(() => expect(phone.registeredTasks.size).toBe(1));
+  expect(screen.queryByText('Hear of new activity')).toBeNull();
+
+  await standIn.repo.as(standIn.bob).createIssue('Late frost');
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await press('Check now');
+  await findText('Last checked just now');
+  expect(phone.posted).toHaveLength(1);
+
+  act(() => tapNotification(phone.posted[0]));
+  expect(app.getPathname()).toBe('/repos/alice/garden/issues/3');
+});
+
+test('after a refusal, Settings opens the system settings and nothing is scheduled', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  phone.permissionAnswer = 'denied';
+  await openSignedIn(standIn, '/settings');
+  await press('Allow notifications');
+  await press('Enable in system settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(phone.registeredTasks.size).toBe(0);
+});
