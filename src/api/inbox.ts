@@ -63,12 +63,12 @@ export async function fetchInbox(
 }
 
 /** Reads every page. A row that leaves meanwhile pulls another onto a page already read, so that starts over. */
-export async function fetchWholeInbox(filter: InboxFilter): Promise<InboxItem[]> {
+export async function fetchWholeInbox(filter: InboxFilter, options?: CallOptions): Promise<InboxItem[]> {
   for (let attempt = 0; attempt <= MAX_REREADS; attempt++) {
     let total = 0;
     let shrank = false;
     const rows = await readAllPages(async (pageRequest) => {
-      const page = await fetchInbox(filter, pageRequest);
+      const page = await fetchInbox(filter, pageRequest, options);
       shrank ||= (page.total ?? 0) < total;
       total = page.total ?? 0;
       return page;

@@ -1,11 +1,11 @@
 import { fetchComments } from '@/api/comments';
-import { fetchInbox, fetchWholeInbox } from '@/api/inbox';
+import { fetchWholeInbox } from '@/api/inbox';
 import { isFailure } from '@/domain/failure';
-import { fromSeconds, INBOX_LAG_SECONDS, itemOf, newestOf, toSeconds, type InboxItem } from '@/domain/inbox';
+import { fromSeconds, INBOX_LAG_SECONDS, itemOf, toSeconds, type InboxItem } from '@/domain/inbox';
 import { pollStore, type InboxCursor, type Sighting } from '@/stores/pollState';
 import { currentServer } from '@/stores/server';
 
-import { missedSince, type Findings, type News } from './findings';
+import type { Findings, News } from './findings';
 import { threadMessage } from './messages';
 import type { Turn } from './turn';
 
@@ -17,28 +17,15 @@ const typeBySubject: Record<string, News['type']> = {
   Release: 'notifyRelease',
 };
 
-const unreadSince = (since: number) => fetchWholeInbox({ statuses: ['unread'], since });
 const sightingOf = ({ updatedAt, commentId }: InboxItem): Sighting => ({ updatedAt, commentId });
 
 /** More may yet happen in the cursor's own second, so it is read again and its threads are remembered. */
-function cursorAt(since: number, rows: InboxItem[]): InboxCursor {
+export function cursorAt(since: number, rows: InboxItem[]): InboxCursor {
   const seen = rows.filter((row) => row.updatedAt >= since).map((row) => [row.id, sightingOf(row)] as const);
   // Forgetting some of a second's threads would repeat them, so such a second is left behind whole.
   return seen.length > SEEN_LIMIT
     ? { since: since + 1, seen: {} }
     : { since, seen: Object.fromEntries(seen) };
-}
-
-/** Where to start, so that what was unread at setup stays out of the tray. */
-export async function inboxBaseline(): Promise<InboxCursor> {
-  const newest = newestOf((await fetchInbox({ statuses: ['unread'] }, { page: 1, limit: 1 })).rows);
-  const missed = missedSince(currentServer().addedAt, newest);
-  if (missed !== null || newest === 0) return { since: missed ?? 0, seen: {} };
-  const rows = await unreadSince(newest);
-  return cursorAt(
-    newest,
-    rows.filter((row) => row.updatedAt === newest),
-  );
 }
 
 /** The latest comment changes without news too: with the user's own reply, or on a muted thread. */
@@ -69,7 +56,7 @@ async function isNews(row: InboxItem, { seen }: InboxCursor): Promise<boolean> {
 
 /** With `closing`, the cursor's second is known to be over, and is not read again. */
 export async function findInboxNews(cursor: InboxCursor, turn: Turn, closing = false): Promise<Findings> {
-  const rows = await unreadSince(cursor.since);
+  const rows = await fetchWholeInbox({ statuses: ['unread'], since: cursor.since });
   const verdicts = await Promise.all(rows.map((row) => isNews(row, cursor)));
   const seen = { ...cursor.seen };
 

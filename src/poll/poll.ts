@@ -5,11 +5,12 @@ import { pollStore, type InboxCursor } from '@/stores/pollState';
 import { preferencesStore } from '@/stores/preferences';
 import { serverStore } from '@/stores/server';
 
+import { feedCursor, inboxCursor } from './baseline';
 import type { Findings, News } from './findings';
 import type { NotificationGateway } from './gateway';
-import { findInboxNews, inboxBaseline } from './inboxNews';
+import { findInboxNews } from './inboxNews';
 import { rejectedTokenMessage, summaryMessage } from './messages';
-import { feedBaseline, findReleaseNews } from './releaseNews';
+import { findReleaseNews } from './releaseNews';
 import { takeTurn, type Turn } from './turn';
 
 const MAX_SINGLE_POSTS = 10;
@@ -25,25 +26,13 @@ export function onInboxNews(listener: () => void): () => void {
   return () => void newsListeners.delete(listener);
 }
 
-async function inboxCursor(turn: Turn) {
-  const inbox = pollStore.getState().inbox ?? (await inboxBaseline());
-  turn.save(() => ({ inbox }));
-  return inbox;
-}
-
-async function feedCursor(turn: Turn) {
-  const feed = pollStore.getState().feed ?? (await feedBaseline());
-  turn.save(() => ({ feed }));
-  return feed;
-}
-
 const isCrowded = ({ seen }: InboxCursor) => Object.keys(seen).length > MAX_THREADS_REREAD;
 const untilSecondIsOver = () => new Promise((resolve) => setTimeout(resolve, SECOND_OVER_MS));
 
-/** Notes what is already there, if that has not been done. A poll tries again if this fails. */
+/** Makes up for a baseline that setup could not take, and readies it for a cheap first poll. Posts nothing. */
 export async function takeBaseline(): Promise<void> {
   const { inbox, feed } = pollStore.getState();
-  if (inbox && feed) return;
+  if (inbox && feed && !isCrowded(inbox)) return;
   await takeTurn(async (turn) => {
     await Promise.allSettled([inboxCursor(turn), feedCursor(turn)]);
     const cursor = pollStore.getState().inbox;

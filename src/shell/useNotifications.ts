@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useLeaveModalFor } from '@/components';
@@ -9,10 +9,14 @@ import { refreshInbox } from '@/queries/inboxLists';
 
 /** For the signed-in account: polls while the app is open, and opens what a tapped notification is about. */
 export function useNotifications(serverId: string | undefined): void {
-  const openInTab = useLeaveModalFor();
+  const navigation = useNavigationContainerRef();
+  const leaveModalFor = useLeaveModalFor();
   const open = useEffectEvent((deepLink: string) => {
-    if (deepLink.startsWith('/repos/')) openInTab(deepLink);
-    else router.navigate(deepLink as Href);
+    const isInModal = navigation.getRootState().routes[0]?.state?.routes.at(-1)?.name === '(modals)';
+    if (!deepLink.startsWith('/repos/'))
+      router[isInModal && deepLink !== '/token' ? 'dismissTo' : 'navigate'](deepLink as Href);
+    else if (isInModal) leaveModalFor(deepLink);
+    else router.push(deepLink as Href);
   });
 
   useEffect(() => {

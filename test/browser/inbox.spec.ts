@@ -152,12 +152,13 @@ test('pages past rows that are of an unknown type or lead nowhere', async ({
   await signIn('/inbox');
 
   await expect(row(page, 'A new kind')).toContainText('Notification');
-  await expect(page.getByRole('heading', { name: 'Unavailable repository' })).toBeVisible();
   await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(row(page, last)).toBeVisible({ timeout: 300 });
-  }).toPass();
+  for (const wanted of [page.getByRole('heading', { name: 'Unavailable repository' }), row(page, last)]) {
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      await expect(wanted).toBeVisible({ timeout: 300 });
+    }).toPass();
+  }
 });
 
 test('mutes a thread, and watches or unwatches its repository', async ({

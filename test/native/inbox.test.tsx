@@ -1,5 +1,6 @@
 import { waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import '@/poll/backgroundTask';
 import { phone, tapNotification } from '../fakes/phone';
 import { unreadTitles } from '../forge/inbox';
 import { act, findButton, findText, fireEvent, openSignedIn, press, screen, withStandIn } from './support';
@@ -14,8 +15,8 @@ test("marks a row read with a screen reader's action, undoes it, and opens anoth
   fireEvent(await findButton(/The valve sticks open/), 'accessibilityAction', {
     nativeEvent: { actionName: 'right' },
   });
-  expect(screen.queryByText('The valve sticks open')).toBeNull();
   await untilUnread(['Add a rain sensor']);
+  expect(screen.queryByText('The valve sticks open')).toBeNull();
 
   fireEvent.press(await findText('Undo'));
   await untilUnread(['Add a rain sensor', 'The valve sticks open']);
@@ -66,4 +67,18 @@ test('after a refusal, Settings opens the system settings and nothing is schedul
   await press('Enable in system settings');
   expect(openSettings).toHaveBeenCalled();
   expect(phone.registeredTasks.size).toBe(0);
+});
+
+test.each([
+  ['/repos/alice/garden/issues/1', '/'],
+  ['/inbox', null],
+])('a tap that leads to %s closes a form that is open', async (deepLink, behind) => {
+  const app = await openSignedIn(standIn, '/new-issue');
+  await findButton('Dismiss');
+  act(() => tapNotification({ identifier: 'any', content: { data: { deepLink } }, trigger: null }));
+
+  await until(() => expect(app.getPathname()).toBe(deepLink));
+  expect(screen.queryByRole('button', { name: 'Dismiss', hidden: true })).toBeNull();
+  if (behind) await press('Back');
+  expect(app.getPathname()).toBe(behind ?? deepLink);
 });

@@ -1,3 +1,4 @@
+import { resetPhone } from '../../fakes/phone';
 import { RecordingGateway } from '../../fakes/recordingGateway';
 import type { Forge } from '../../forge/forge';
 import { createAccount, unique } from '../../forge/seed';
@@ -5,6 +6,7 @@ import { createWorld, launchApp } from '../connection/harness';
 
 const pollModules = () => ({
   ...require('@/api/inbox'),
+  ...require('@/poll/baseline'),
   ...require('@/poll/markUnread'),
   ...require('@/poll/poll'),
   ...require('@/stores/pollState'),
@@ -31,8 +33,10 @@ export async function createPollWorld(forge: Forge) {
       by.post(`${world.repo.path}/releases`, { tag_name: unique('v'), name }),
 
     /** Signs in and takes the baseline, as the app does after setup. */
-    async setUp(token?: string) {
-      const app = { ...(await world.signIn({ speedUp: 1, token })), ...pollModules() };
+    async setUp(token = world.alice.token) {
+      resetPhone();
+      const app = relaunch();
+      await app.signInWithBaseline(world.addresses, await app.checkToken(world.addresses, token));
       await app.takeBaseline();
       return app;
     },

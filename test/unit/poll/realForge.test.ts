@@ -17,7 +17,7 @@ async function openIssues(count: number) {
 }
 
 async function expectCheapPoll() {
-  world.home.requests.length = 0;
+  world.home.requests.length = world.away.requests.length = 0;
   expect(await world.gateway.trigger()).toEqual([]);
   const { requests } = world.home;
   expect(requests.length).toBeLessThanOrEqual(3);

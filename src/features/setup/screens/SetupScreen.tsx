@@ -2,8 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { Button, FormBody, goBack, Notice, Screen } from '@/components';
-import { checkToken, signIn, type CheckedToken } from '@/connection/signIn';
+import { checkToken, type CheckedToken } from '@/connection/signIn';
 import type { Endpoint } from '@/domain/server';
+import { signInWithBaseline } from '@/poll/baseline';
 import { describeMismatch } from '@/locales/account';
 
 import { AddressForm, type ChosenAddress } from '../components/AddressForm';
@@ -56,7 +57,7 @@ export function SetupScreen() {
             forgeUrl={answering[0]?.url ?? ''}
             check={(token) => checkToken(answering, token)}
             onChecked={setChecked}
-            save={(accepted) => signIn(addresses, accepted)}
+            save={(accepted) => signInWithBaseline(addresses, accepted)}
           />
         ) : (
           <AddressForm
