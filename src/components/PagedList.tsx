@@ -70,6 +70,8 @@ export function PagedList<Row>({ list, keyOf, renderRow, empty, header, scope, .
         }}
         onEndReached={() => loadMore?.()}
         onEndReachedThreshold={1}
+        // The phone's default. The browser's is twice that, which each change of filter pays for.
+        drawDistance={250}
         ListHeaderComponent={header ? <>{header}</> : null}
         ListEmptyComponent={rows.length === 0 ? placeholder() : null}
         ListFooterComponent={

@@ -21,8 +21,10 @@ const inTurn = pLimit(4);
 const lastEditOf = new Map<string, Promise<unknown>>();
 
 /** Shows a change everywhere at once, and sends it after the item's earlier changes. */
-export function editItem(item: Item, change: ItemChange): ItemEdit {
-  const key = itemKey(item);
+export function editItem(given: Item, change: ItemChange): ItemEdit {
+  const key = itemKey(given);
+  // What a screen hands over already shows the pending edits, which may yet fail.
+  const item = ledgerStore.getState().pending.find((other) => other.key === key)?.item ?? given;
   const edit = { key, item, change };
   const isOthers = (other: unknown) => other !== edit;
   // Signing out empties the ledger, and what it held must not reach the next account.
@@ -65,7 +67,7 @@ export function editItem(item: Item, change: ItemChange): ItemEdit {
  * Feeds a freshly fetched item to every list. `askedAt` is `Date.now()` from before the request: it tells
  * a change made in the same second as an edit here from a reply that the edit overtook.
  */
-export function noteItem(item: Item, askedAt = 0): void {
+export function noteItem(item: Item, askedAt: number): void {
   const ledger = ledgerStore.getState();
   if (isNews(ledger, item, askedAt)) ledgerStore.setState({ copies: withCopy(ledger, item, askedAt) });
 }

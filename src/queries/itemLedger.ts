@@ -82,12 +82,15 @@ export function withLanded(ledger: Ledger, before: Item | null, after: Item): Pa
   };
 }
 
-/** Whether a copy that was asked for at this time is news. The forge's times are in whole seconds. */
-export function isNews({ copies }: Ledger, item: Item, askedAt: number): boolean {
-  const held = copies[itemKey(item)];
+/** Whether a copy that was asked for at this time is news. A pending edit will bring a newer one. */
+export function isNews({ copies, pending }: Ledger, item: Item, askedAt: number): boolean {
+  const key = itemKey(item);
+  if (pending.some((edit) => edit.key === key)) return false;
+  const held = copies[key];
   if (!held) return true;
-  const gap = ageGap(item, held.item);
-  return (gap > 0 || (gap === 0 && askedAt >= held.at)) && replaceEqualDeep(held.item, item) !== held.item;
+  // The forge's times are in whole seconds, so they cannot always tell.
+  const isLater = askedAt >= held.at || ageGap(item, held.item) > 0;
+  return isLater && replaceEqualDeep(held.item, item) !== held.item;
 }
 
 /** Whether a read that began at this time may have missed an edit. */

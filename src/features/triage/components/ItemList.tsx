@@ -1,7 +1,15 @@
 import { impactAsync } from 'expo-haptics';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import {
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PagedList, ScreenFooter, SearchBar, Segmented } from '@/components';
 import { itemKey, type Item, type ItemKind, type ItemRef } from '@/domain/item';
@@ -36,6 +44,9 @@ interface Props {
   /** A button beside the search bar. */
   action?: ReactNode;
 }
+
+const CONTROLS_HEIGHT = 260;
+const SHORTEST_ROW = 74;
 
 const keyOf = (item: Item) => item.id;
 const states = (['open', 'closed'] as const).map((value) => ({ value, label: t(value) }));
@@ -73,8 +84,11 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
 
   const openedKey = opened && itemKey(opened);
   const showsRepo = !repo || Boolean(found?.isLookup);
+  const { height } = useWindowDimensions();
+  const isNewScope = useDeferredValue(scope) !== scope;
+  const drawnFirst = isNewScope ? (height - CONTROLS_HEIGHT) / SHORTEST_ROW : Infinity;
   const renderRow = useCallback(
-    (item: Item) => (
+    (item: Item, index: number) => (
       <ItemRow
         item={item}
         me={me}
@@ -83,11 +97,12 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
         selecting={ids !== null}
         marked={ids ? ids.has(item.id) : itemKey(item) === openedKey}
         blockedBy={blockedBy}
+        canWait={index >= drawnFirst}
         onPress={press}
         onLongPress={longPress}
       />
     ),
-    [blockedBy, filter.state, ids, longPress, me, openedKey, press, showsRepo],
+    [blockedBy, drawnFirst, filter.state, ids, longPress, me, openedKey, press, showsRepo],
   );
 
   function empty() {

@@ -7,6 +7,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import {
   Card,
@@ -39,6 +40,8 @@ interface Props {
   /** Selected, or open in the pane beside the list. */
   marked: boolean;
   blockedBy: string | undefined;
+  /** It is out of sight, so it may keep what it shows until the rows in sight are drawn. */
+  canWait: boolean;
   onPress: (item: Item) => void;
   onLongPress: (item: Item) => void;
 }
@@ -70,7 +73,7 @@ function assignAction(item: Item, me: Person, blockedBy?: string): SwipeAction {
   };
 }
 
-export const ItemRow = memo(function ItemRow(props: Props) {
+function ItemCard(props: Props) {
   const { item, me, showsRepo, showsState, selecting, marked, blockedBy } = props;
   const { labels, assignees, commentsCount } = item;
   const styles = useStyles();
@@ -92,12 +95,13 @@ export const ItemRow = memo(function ItemRow(props: Props) {
         onLongPress={() => props.onLongPress(item)}
         leading={
           <View style={styles.leading}>
-            <StatusIcon kind={item.kind} status={status} />
+            {selecting ? (
+              <Icon glyph={marked ? SquareCheck : Square} ink={marked ? 'accent' : 'muted'} />
+            ) : (
+              <StatusIcon kind={item.kind} status={status} />
+            )}
             {unread && <View role="img" aria-label={t('unread')} style={styles.unread} />}
           </View>
-        }
-        trailing={
-          selecting && <Icon glyph={marked ? SquareCheck : Square} ink={marked ? 'accent' : 'muted'} />
         }
       >
         <Text variant="title" ink={showsState ? 'muted' : 'text'} numberOfLines={3}>
@@ -144,7 +148,9 @@ export const ItemRow = memo(function ItemRow(props: Props) {
       </Card>
     </SwipeRow>
   );
-});
+}
+
+export const ItemRow = memo(ItemCard, (last, next) => next.canWait || shallow(last, next));
 
 const useStyles = defineStyles((palette) => ({
   leading: { alignItems: 'center', gap: space.sm },

@@ -64,9 +64,10 @@ export function useFoundItems(
     const fresh = new Map(answered.map((item) => [item.id, item]));
     const live = (item: Item) => liveItem(fresh.get(item.id) ?? item, ledger);
     const local = saved
-      .filter((item) => (lookup ? answersLookup(item, lookup) : hasWords(item)))
       .map(live)
-      .filter((item) => lookup || matches(item) || isHeld(item));
+      .filter((item) =>
+        lookup ? answersLookup(item, lookup) : hasWords(item) && (matches(item) || isHeld(item)),
+      );
     const added = answered
       .filter((item) => lookup || matches(live(item)) || !matches(item) || isHeld(item))
       .map(live);
