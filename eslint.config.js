@@ -33,7 +33,7 @@ const heavyImports = [
   },
   { name: '@expo-google-fonts/inter', message: 'Import one weight.' },
 ];
-const reactImports = ['react', 'tamagui', 'expo-router', '@tanstack/react-query', 'zustand'].map((name) => ({
+const reactImports = ['react', '@tamagui/core', 'expo-router', '@tanstack/react-query', 'zustand'].map((name) => ({
   name,
   message: 'This layer runs with no screen mounted.',
 }));

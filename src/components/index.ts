@@ -22,6 +22,7 @@ export { SearchBar } from './SearchBar';
 export { SectionTabs, Segmented } from './sections';
 export { Spinner } from './Spinner';
 export { SplitView } from './SplitView';
+export { XStack, YStack } from './stacks';
 export { EmptyState, ErrorState, LoadingState } from './states';
 export { StatusIcon, statusName, StatusPill } from './status';
 export type { SwipeAction } from './swipe';

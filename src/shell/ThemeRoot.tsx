@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { TamaguiProvider } from 'tamagui';
+import { TamaguiProvider } from '@tamagui/core';
 import { useStore } from 'zustand';
 import { preferencesStore } from '@/stores/preferences';
 import { palettes } from '@/styles/palette';

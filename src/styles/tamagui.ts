@@ -1,6 +1,4 @@
-import { animations } from '@tamagui/config/animations-css';
-import { shorthands } from '@tamagui/config/v6-base';
-import { createFont, createTamagui } from 'tamagui';
+import { createFont, createTamagui } from '@tamagui/core';
 import { radius, size, space } from './metrics';
 import { palettes, type Palette } from './palette';
 import { fonts, typeScale } from './typography';
@@ -9,8 +7,15 @@ import { fonts, typeScale } from './typography';
 const themeOf = (palette: Palette) => ({ ...palette, background: palette.page, color: palette.text });
 
 export const tamaguiConfig = createTamagui({
-  animations,
-  shorthands,
+  shorthands: {
+    p: 'padding',
+    px: 'paddingHorizontal',
+    py: 'paddingVertical',
+    bg: 'backgroundColor',
+    rounded: 'borderRadius',
+    items: 'alignItems',
+    justify: 'justifyContent',
+  } as const,
   themes: { light: themeOf(palettes.light), dark: themeOf(palettes.dark) },
   // In development Tamagui insists on one key that sizes and radii share.
   tokens: { space, size: { ...size, zero: 0 }, radius: { ...radius, zero: 0 }, zIndex: {} },
@@ -25,7 +30,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges our tokens into Tamagui's types
   interface TamaguiCustomConfig extends AppConfig {}
 }

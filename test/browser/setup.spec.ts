@@ -84,7 +84,7 @@ test('addresses work as people paste them, under different sub-paths', async ({
   await enterAddress(page, `${home.url.toUpperCase()}/api/v1/`, 'Fallback address');
   await expect(shown(page, 'The two addresses must differ')).toBeVisible();
   await enterAddress(page, `${away.url}/alice/garden`, 'Fallback address');
-  await expect(shown(page, away.url)).toBeVisible();
+  await expect(shown(page, `${home.url} ${away.url}`)).toBeVisible();
   expect([...home.requests, ...away.requests].filter(({ headers }) => headers.authorization)).toEqual([]);
 
   await button(page, 'Back').click();

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
-import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Notice, Pill, Text } from '@/components';
+import { Avatar, Notice, Pill, Text, XStack } from '@/components';
 import { configuredAddresses } from '@/connection/addresses';
 import { accountText, describeMismatch } from '@/locales/account';
 import { useIsOffline, useServer } from '@/queries/useAccount';
-import { space } from '@/styles';
 
 import { t } from '../strings';
 
@@ -21,23 +19,23 @@ export function AddressBanner() {
 
   return (
     <>
-      <View style={styles.banner}>
-        <View style={styles.user}>
+      <XStack flexWrap="wrap" items="center" justify="space-between" gap="sm" px={9} paddingBottom="sm">
+        <XStack flexShrink={1} items="center" gap="sm">
           <Avatar person={user} size={28} />
           <Text variant="title" numberOfLines={1}>
             {user.login}
           </Text>
-        </View>
+        </XStack>
         {!offline && (
-          <View>
+          <XStack>
             <Pill
               text={accountText(activeEndpoint)}
               hue="accent"
               icon={activeEndpoint === 'primary' ? House : Globe}
             />
-          </View>
+          </XStack>
         )}
-      </View>
+      </XStack>
       {disabled.map(({ endpoint, url }) => (
         <Notice
           key={endpoint}
@@ -49,16 +47,3 @@ export function AddressBanner() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingHorizontal: 9,
-    paddingBottom: space.sm,
-  },
-  user: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-});

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, Field, Notice } from '@/components';
+import { Button, Field, Notice, Text, YStack } from '@/components';
 import { findForge, type Finding } from '@/connection/findForge';
 import { isPlainHttp, MAX_ADDRESS_LENGTH, parseAddress } from '@/domain/addressInput';
 import { toExtraHeaders } from '@/domain/secretInput';
@@ -23,8 +23,8 @@ interface Props {
   otherUrl?: string | null;
   /** Whether an address that does not answer may be kept. */
   mayKeep: boolean;
-  /** Stops at a plain http address that was typed without its scheme, where no later step would warn. */
-  confirmsHttp?: boolean;
+  /** No other step warns of plain http, so the form stops at one that was typed without its scheme. */
+  editing?: boolean;
   submitLabel: string;
   onChosen: (address: ChosenAddress) => unknown;
   onChange?: (values: AddressValues) => void;
@@ -60,7 +60,7 @@ export function AddressForm(props: Props) {
     if (form.getValues('address') !== address) return;
     if (finding.url === otherUrl) return form.setError('address', { message: t('address.same') });
     if (!finding.ok) return setFailure(finding);
-    if (props.confirmsHttp && isPlainHttp(finding.url) && !isPlainHttp(address)) {
+    if (props.editing && isPlainHttp(finding.url) && !isPlainHttp(address)) {
       return form.setValue('address', finding.url);
     }
     await choose(finding.url, true, finding.version);
@@ -68,6 +68,7 @@ export function AddressForm(props: Props) {
 
   const submit = () => void form.handleSubmit(test)();
   const cause = failure && describeCause(failure);
+  const warnedAbove = !props.editing && isPlainHttp(otherUrl ?? '');
   const redirect = failure?.location;
 
   return (
@@ -84,7 +85,7 @@ export function AddressForm(props: Props) {
         onChangeText={() => setFailure(null)}
         onSubmitEditing={submit}
       />
-      {isPlainHttp(typed) && <PlainHttpWarning />}
+      {isPlainHttp(typed) && !warnedAbove && <PlainHttpWarning />}
       {cause && <Notice tone="error" title={cause.headline} detail={cause.detail} />}
       <Button label={props.submitLabel} busy={form.formState.isSubmitting} onPress={submit} />
       {redirect && (
@@ -98,13 +99,16 @@ export function AddressForm(props: Props) {
         />
       )}
       {failure && props.mayKeep && (
-        <Notice
-          title={t('keepHint')}
-          action={{
-            label: t('keep'),
-            onPress: () => void form.handleSubmit(() => choose(failure.url, false))(),
-          }}
-        />
+        <YStack gap="sm">
+          <Button
+            kind="secondary"
+            label={t('keep')}
+            onPress={() => void form.handleSubmit(() => choose(failure.url, false))()}
+          />
+          <Text variant="caption" ink="muted" centered>
+            {t('keepHint')}
+          </Text>
+        </YStack>
       )}
       {props.children}
       <HeaderFields control={control} />

@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Notice } from '@/components';
+import { Notice, YStack } from '@/components';
 import { isPlainHttp } from '@/domain/addressInput';
-import { space } from '@/styles';
 
 import { t } from '../strings';
 import type { ChosenAddress } from './AddressForm';
@@ -11,26 +8,24 @@ export const PlainHttpWarning = () => (
   <Notice tone="warning" title={t('plainHttp')} detail={t('plainHttpDetail')} />
 );
 
-function outcomeOf({ answered, version }: ChosenAddress): string {
-  if (!answered) return t('keptUnanswered');
-  return version ? t('answered', { version }) : t('answeredQuietly');
-}
+const urlsOf = (addresses: ChosenAddress[]) => addresses.map(({ url }) => url).join('\n');
 
 /** What the earlier steps found. */
 export function ChosenAddresses({ addresses }: { addresses: ChosenAddress[] }) {
+  const answering = addresses.filter(({ answered }) => answered);
+  const kept = addresses.filter(({ answered }) => !answered);
+  const version = answering[0]?.version;
   return (
-    <View style={styles.list}>
-      {addresses.map((address) => (
+    <YStack gap="gutter">
+      {answering.length > 0 && (
         <Notice
-          key={address.endpoint}
-          tone={address.answered ? 'success' : 'info'}
-          title={outcomeOf(address)}
-          detail={address.url}
+          tone="success"
+          title={version ? t('answered', { version }) : t('answeredQuietly')}
+          detail={urlsOf(answering)}
         />
-      ))}
+      )}
+      {kept.length > 0 && <Notice title={t('keptUnanswered')} detail={urlsOf(kept)} />}
       {addresses.some(({ url }) => isPlainHttp(url)) && <PlainHttpWarning />}
-    </View>
+    </YStack>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.gutter } });

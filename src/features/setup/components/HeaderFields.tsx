@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Field, Text } from '@/components';
+import { Button, Field, Text, YStack } from '@/components';
 import {
   headerNameProblem,
   headerValueProblem,
@@ -10,7 +9,6 @@ import {
   type HeaderEntry,
   type HeaderProblem,
 } from '@/domain/secretInput';
-import { space } from '@/styles';
 
 import { t } from '../strings';
 
@@ -28,7 +26,7 @@ export function HeaderFields({ control }: { control: Control<AddressValues> }) {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <View key={id} style={styles.entry}>
+        <YStack key={id} gap="sm">
           <Field
             control={control}
             name={`headers.${index}.name`}
@@ -46,16 +44,14 @@ export function HeaderFields({ control }: { control: Control<AddressValues> }) {
             rules={{ validate: (_, { headers }) => verdict(headerValueProblem(headers[index] ?? blank)) }}
           />
           <Button kind="plain" label={t('removeHeader')} onPress={() => remove(index)} />
-        </View>
+        </YStack>
       ))}
-      <View>
+      <YStack>
         <Button kind="plain" icon={Plus} label={t('addHeader')} onPress={() => append(blank)} />
         <Text variant="caption" ink="muted" centered>
           {t('headersHint')}
         </Text>
-      </View>
+      </YStack>
     </>
   );
 }
-
-const styles = StyleSheet.create({ entry: { gap: space.sm } });

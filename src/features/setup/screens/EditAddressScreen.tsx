@@ -60,7 +60,7 @@ export function EditAddressScreen({ endpoint }: { endpoint: Endpoint }) {
             }}
             otherUrl={otherUrl}
             mayKeep={otherUrl !== null}
-            confirmsHttp
+            editing
             submitLabel={t('save')}
             onChosen={(chosen) => save(chosen).catch(showFailure)}
           >
