@@ -16,12 +16,20 @@ function mostCommon(endings: string[]): string {
 }
 
 /** For each line of `after`, the index of the line in `before` that it is or replaces. */
-function traceLines(before: string[], after: string[]): (number | undefined)[] {
+function traceByDiff(before: string[], after: string[]): (number | undefined)[] {
   const changes = diffArrays(before, after, { maxEditLength: MAX_CHANGED_LINES });
   if (!changes) {
     const places = new Map<string, number[]>(before.map((line) => [line, []]));
     for (let index = before.length - 1; index >= 0; index--) places.get(before[index] ?? '')?.push(index);
     return after.map((line) => places.get(line)?.pop());
+  }
+  // Lines that repeat can make changes in place look like a move.
+  const addedLines = changes.reduce((sum, { added, count }) => sum + (added ? count : 0), 0);
+  if (
+    before.length === after.length &&
+    after.filter((line, at) => line !== before[at]).length <= addedLines
+  ) {
+    return after.map((_, index) => index);
   }
   let next = 0;
   let replaced: number[] = [];
@@ -30,6 +38,23 @@ function traceLines(before: string[], after: string[]): (number | undefined)[] {
     const indexes = value.map(() => next++);
     replaced = removed ? indexes : [];
     return removed ? [] : indexes;
+  });
+}
+
+/** As `traceByDiff`, but the lines above the first change and below the last are certain. */
+function traceLines(before: string[], after: string[]): (number | undefined)[] {
+  const shortest = Math.min(before.length, after.length);
+  let head = 0;
+  let tail = 0;
+  while (head < shortest && before[head] === after[head]) head++;
+  while (head + tail < shortest && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  const middle = (lines: string[]) => lines.slice(head, lines.length - tail);
+  const traced = traceByDiff(middle(before), middle(after));
+  return after.map((_, index) => {
+    if (index < head) return index;
+    if (index >= after.length - tail) return index + before.length - after.length;
+    const origin = traced[index - head];
+    return origin === undefined ? undefined : head + origin;
   });
 }
 

@@ -59,7 +59,10 @@ export function webPathTo(target: Target): string {
     case 'wiki':
       // A page's name arrives from the forge already escaped.
       return `${base}/wiki/${target.page ?? ''}`;
-    case 'file':
-      return `${base}/src/${encodePath(target.ref ?? 'HEAD')}/${encodePath(target.path)}`;
+    case 'file': {
+      // The forge tells a branch from a tag or a whole hash by itself, but not from a short hash.
+      const kind = /^[\da-f]{7,39}$/.test(target.ref ?? '') ? 'commit/' : '';
+      return `${base}/src/${kind}${encodePath(target.ref ?? 'HEAD')}/${encodePath(target.path)}`;
+    }
   }
 }

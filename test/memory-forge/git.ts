@@ -13,7 +13,7 @@ export const blobSha = (content: Buffer) =>
 
 /** The commit that a branch, tag or hash names; the default branch's when there is no name. */
 export function commitAt(repo: Repo, name?: string | null) {
-  const ref = name || repo.settings.default_branch;
+  const ref = name && name !== 'HEAD' ? name : repo.settings.default_branch;
   const byHash = () => [...repo.commits.values()].find(({ sha }) => ref.length >= 7 && sha.startsWith(ref));
   return found(repo.branches.get(ref) ?? repo.tags.get(ref) ?? byHash());
 }

@@ -50,10 +50,12 @@ function readTree(call: Call) {
   const folders = [...repo.commits.values()].flatMap((commit) =>
     pathsOf(commit).map((folder) => ({ commit, folder })),
   );
+  const [, ref, within = ''] = /^([^:^]*)(?:\^{})?(?::(.*))?$/s.exec(params.ref)!;
   const { commit, folder } = folders.find((one) => treeSha(one.commit, one.folder) === params.ref) ?? {
-    commit: commitAt(repo, params.ref),
-    folder: '',
+    commit: commitAt(repo, ref),
+    folder: within,
   };
+  if (folder && pathsUnder(commit, folder).length === 0) refuse(400, `sha not found [${params.ref}]`);
   const all = pathsUnder(commit, folder, query.get('recursive') === 'true').map((path) => {
     const { type, sha, size } = entryWire(call, commit, path);
     const [kind, mode] = type === 'dir' ? ['tree', '040000'] : ['blob', '100644'];
@@ -98,9 +100,16 @@ function writeOne(call: Call, operation: string) {
 const readBytes = ({ repo, query, params }: Call) =>
   bytes(found(commitAt(repo, query.get('ref')).files.get(params.path)));
 
+function readBlob({ repo, params: { sha } }: Call) {
+  const files = [...repo.commits.values()].flatMap((commit) => [...commit.files.values()]);
+  const file = found(files.find((one) => blobSha(one) === sha));
+  return { sha, size: file.length, encoding: 'base64', content: file.toString('base64') };
+}
+
 export const contentRoutes: Routes = {
   'GET R/contents/*path': read,
   'GET R/git/trees/:ref': readTree,
+  'GET R/git/blobs/:sha': readBlob,
   'GET R/raw/*path': readBytes,
   'GET R/media/*path': readBytes,
 

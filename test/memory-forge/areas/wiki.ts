@@ -33,7 +33,13 @@ const pageNamed = (call: Call) => found(pagesOf(call).find((page) => page.sub_ur
 export const wikiRoutes: Routes = {
   'GET R/wiki/pages': (call) => {
     const pages = [...pagesOf(call)].sort((a, b) => (a.sub_url < b.sub_url ? -1 : 1));
-    return pageOf(call, pages, ({ content_base64: _content, commit_count: _count, ...summary }) => summary);
+    // The page cap does not apply here.
+    const uncapped = { ...call, store: { ...call.store, options: { pageCap: Infinity } } };
+    return pageOf(
+      uncapped,
+      pages,
+      ({ content_base64: _content, commit_count: _count, ...summary }) => summary,
+    );
   },
   'GET R/wiki/page/:raw': pageNamed,
 

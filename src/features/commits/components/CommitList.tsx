@@ -29,6 +29,8 @@ export function CommitList({ repo }: { repo: string }) {
   );
   return (
     <PagedList
+      // A recycled row keeps its old place in the reading order, so a new newest commit starts afresh.
+      key={list.rows[0]?.sha}
       list={list}
       keyOf={spec.keyOf}
       renderRow={renderRow}
