@@ -59,6 +59,7 @@ export async function fetchPull(item: ItemRef, options?: CallOptions): Promise<P
     mergeable: pull.mergeable ?? false,
     from: toSource(pull),
     into: pull.base?.ref ?? '',
+    behind: pull.base?.sha !== pull.merge_base,
     additions: pull.additions ?? 0,
     deletions: pull.deletions ?? 0,
     fileCount: pull.changed_files ?? 0,

@@ -1,5 +1,6 @@
 import { isFailure } from './failure';
 import type { MergeRules, Pull } from './pull';
+import type { MergeStyle } from './repository';
 import { countApprovals, type Review } from './review';
 
 export type MergeObstacle =
@@ -8,19 +9,21 @@ export type MergeObstacle =
 interface Known {
   pull: Pull;
   moved: boolean;
-  styleCount?: number;
+  /** Undefined while the repository's styles are not known, and null if it allows none. */
+  style?: MergeStyle | null;
   rules?: MergeRules;
   reviews?: Review[];
 }
 
 /** What is known to stand in a merge's way before it is tried. */
-export function obstacleBefore({ pull, moved, styleCount, rules, reviews }: Known): MergeObstacle | null {
+export function obstacleBefore({ pull, moved, style, rules, reviews }: Known): MergeObstacle | null {
   if (moved) return 'moved';
   // A draft is never mergeable, conflict or not.
   if (pull.draft) return 'draft';
   if (!pull.mergeable) return 'conflict';
   if (rules && !rules.mayMerge) return 'notAllowed';
-  if (styleCount === 0) return 'noStyle';
+  if (style === null) return 'noStyle';
+  if (style === 'fast-forward-only' && pull.behind) return 'behind';
   return rules && reviews && countApprovals(reviews) < rules.requiredApprovals ? 'approvals' : null;
 }
 

@@ -22,6 +22,8 @@ export interface Pull {
     deletable: boolean;
   };
   into: string;
+  /** That branch has commits which this one lacks. */
+  behind: boolean;
   additions: number;
   deletions: number;
   fileCount: number;

@@ -64,6 +64,20 @@ export function tiedTo(draft: ReviewDraft, revision: Revision): ReviewDraft {
   return isBlank ? blankReview : { ...draft, revision };
 }
 
+/** What was written while `sent` was on its way, and so is still to be sent. */
+export function withoutSent(draft: ReviewDraft, sent: ReviewDraft): ReviewDraft {
+  const { comments } = keepTyping(sent);
+  const isNew = (comment: DraftComment) =>
+    !comments.some((other) => isSameAnchor(other, comment) && other.body === comment.body);
+  return {
+    ...draft,
+    verdict: blankReview.verdict,
+    summary: draft.summary === sent.summary ? '' : draft.summary,
+    comments: draft.comments.filter(isNew),
+    typing: draft.typing?.body.trim() && isNew(draft.typing) ? draft.typing : null,
+  };
+}
+
 /** What the forge would refuse the review for. `pendingCount` line comments go out with it. */
 export function missingFrom(draft: ReviewDraft, pendingCount: number): 'reason' | 'anything' | null {
   if (draft.summary.trim() || draft.verdict === 'approve') return null;

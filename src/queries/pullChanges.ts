@@ -7,7 +7,16 @@ import type { Item, ItemRef } from '@/domain/item';
 import { rowIndexOf } from '@/domain/lineAnchor';
 import { hasMovedFrom, type Pull, type Revision } from '@/domain/pull';
 import type { LineComment } from '@/domain/review';
-import { keepTyping, type DraftComment, type ReviewDraft } from '@/domain/reviewDraft';
+import {
+  blankReview,
+  keepTyping,
+  reviewDraftKey,
+  tiedTo,
+  withoutSent,
+  type DraftComment,
+  type ReviewDraft,
+} from '@/domain/reviewDraft';
+import { clearDraft, readDraft, saveDraft } from '@/stores/drafts';
 
 import { queryClient } from './client';
 import { diffQuery } from './diff';
@@ -63,8 +72,13 @@ export async function sendReview(
   displaced: DraftComment[],
 ) {
   const { verdict, summary, comments } = keepTyping(draft);
+  const key = reviewDraftKey(item);
+  const before = readDraft<ReviewDraft>(key) ?? draft;
   try {
     await submitReview(item, { verdict, body: summary, commit: seen.head, comments }, displaced);
+    const rest = tiedTo(withoutSent(readDraft<ReviewDraft>(key) ?? before, draft), seen);
+    if (rest === blankReview) clearDraft(key);
+    else saveDraft(key, rest);
   } finally {
     void showEffects(item);
   }

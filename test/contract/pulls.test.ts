@@ -43,6 +43,10 @@ onBothForges((world) => {
       { title: 'Rain', pull_request: { merged: false } },
     ]);
 
+    expect(await alice.get(`${world.repo.path}/git/refs/pull/1/head`)).toMatchObject([
+      { ref: 'refs/pull/1/head', object: { sha: head } },
+    ]);
+
     const status = `${world.repo.path}/commits/${head}/status`;
     expect(await alice.get(status)).toMatchObject({ state: '', statuses: null });
     await alice.post(`${world.repo.path}/statuses/${head}`, { state: 'failure', context: 'lint' });

@@ -45,7 +45,8 @@ export function submitReview(
 
   return sendOnce({
     key: reviewDraftKey(item),
-    payload: review,
+    // Without the commit, so that looking at newer ones does not make a resend a second review.
+    payload: [review.verdict, review.body.trim(), review.comments],
     async lookalikes() {
       const mine = (await fetchReviews(item, myId)).filter(({ author }) => author.id === myId);
       pending = mine.find(({ state }) => state === 'pending');

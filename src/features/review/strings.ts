@@ -110,5 +110,5 @@ export const t = defineStrings('review', {
   'obstacle.noStyle': 'This repository allows no way of merging',
   'obstacle.noStyleDetail': 'An administrator can allow one in its settings.',
   'obstacle.behind': 'The branch cannot be merged this way',
-  'obstacle.behindDetail': 'It has diverged from {{into}}. Update it, or choose another style.',
+  'obstacle.behindDetail': 'It is behind {{into}}. Update the branch first.',
 });

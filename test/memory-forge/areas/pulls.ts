@@ -141,6 +141,10 @@ export const pullRoutes: Routes = {
     return new Reply(201, pullWire(call, call.issue));
   },
 
+  'GET R/git/refs/pull/:number/head': ({ issue }) => [
+    { ref: `refs/pull/${issue.number}/head`, object: { type: 'commit', sha: found(issue.pull).tip.sha } },
+  ],
+
   'GET R/pulls/:number.diff': ({ issue }) => bytes(diffOf(compare(issue).changes)),
 
   'GET R/pulls/:number/files': (call) =>

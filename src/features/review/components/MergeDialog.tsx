@@ -53,11 +53,13 @@ export function MergeDialog({ seen, item, onShowFiles, onClose }: Props) {
   const mergeStyles = repository.data?.mergeStyles;
   const [chosenStyle, setStyle] = useState<MergeStyle>();
   const [chosenDeletion, setDeletion] = useState<boolean>();
-  const style = mergeStyles?.find((allowed) => allowed === chosenStyle) ?? mergeStyles?.[0];
+  const style =
+    mergeStyles && (mergeStyles.find((allowed) => allowed === chosenStyle) ?? mergeStyles[0] ?? null);
   const deleteBranch =
     pull.from.deletable && (chosenDeletion ?? repository.data?.deletesBranchAfterMerge ?? false);
 
   const { mutate, isPending, error } = useMutation({
+    gcTime: 0,
     mutationFn: (chosen: MergeStyle) =>
       sendMerge(ref, item, { style: chosen, head: revision.head, deleteBranch }),
     onSuccess(after) {
@@ -68,10 +70,7 @@ export function MergeDialog({ seen, item, onShowFiles, onClose }: Props) {
     },
   });
 
-  const known =
-    isPending || pull.merged
-      ? null
-      : obstacleBefore({ pull, moved, styleCount: mergeStyles?.length, rules, reviews });
+  const known = isPending || pull.merged ? null : obstacleBefore({ pull, moved, style, rules, reviews });
   const obstacle = known ?? obstacleIn(error);
   const facts = { into: pull.into, required: rules?.requiredApprovals ?? 1 };
   const look = { label: t('showNewest'), onPress: () => (showNewest(), onShowFiles()) };

@@ -16,7 +16,8 @@ export function useFolding(item: Item | undefined) {
   const [shownFacts, setShownFacts] = useState(facts);
   if (facts !== shownFacts) {
     setShownFacts(facts);
-    setFolded(false);
+    // The item's arrival is no change, and another tab may already have asked for the room.
+    if (shownFacts) setFolded(false);
   }
 
   const onScrolled = useCallback((scrolled: boolean) => {
