@@ -72,7 +72,7 @@ export interface FileChange {
 }
 
 /** The commit that stored a change, and the hash of the file in it. */
-export interface StoredChange {
+interface StoredChange {
   id: string;
   sha: string;
 }

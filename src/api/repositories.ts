@@ -18,7 +18,7 @@ function toMergeStyles(repository: forge.Repository): MergeStyle[] {
   return MERGE_STYLES.filter((style) => allowed[style]).sort((one, other) => rank(one) - rank(other));
 }
 
-export function toRepository(repository: forge.Repository): Repository {
+function toRepository(repository: forge.Repository): Repository {
   return {
     id: repository.id ?? 0,
     fullName: repository.full_name ?? '',

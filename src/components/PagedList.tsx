@@ -86,7 +86,7 @@ export function PagedList<Row>({ list, keyOf, renderRow, empty, header, scope, .
   );
 }
 
-/** A header that keeps the first row off a tab strip. */
+/** Keeps the top of a list off a tab strip. */
 export const ListGap = () => <View style={styles.row} />;
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ export interface FilePlace {
   ref?: string;
 }
 
-export type FileContent =
+type FileContent =
   /** `text` is exact, byte-order mark and line endings included. */
   | { type: 'text'; text: string }
   /** `text` has a replacement character wherever the bytes made no sense. */

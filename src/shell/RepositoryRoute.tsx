@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { ListGap } from '@/components';
+import type { ItemKind } from '@/domain/item';
 import type { Section } from '@/domain/repository';
 import { CommitList } from '@/features/commits';
 import { FolderList, newFileAction, ReadmeView } from '@/features/files';
@@ -19,14 +21,20 @@ export function RepositoryRoute({ opensAt }: { opensAt: Section }) {
   const blockedBy = usePushBlock(repository);
   const projectBlock = usePushBlock(repository, 'issue');
   const top = { repo, path: '' };
+  const items = (kind: ItemKind) => (
+    <>
+      <ListGap />
+      <RepositoryItemList repo={repo} kind={kind} />
+    </>
+  );
 
   const contents: SectionContents = {
     readme: { body: <ReadmeView repo={repo} /> },
     files: { body: <FolderList place={top} />, add: { ...newFileAction(top), blockedBy } },
     commits: { body: <CommitList repo={repo} /> },
     releases: { body: <ReleaseList repo={repo} /> },
-    issues: { body: <RepositoryItemList repo={repo} kind="issue" /> },
-    pulls: { body: <RepositoryItemList repo={repo} kind="pull" /> },
+    issues: { body: items('issue') },
+    pulls: { body: items('pull') },
     wiki: { body: <WikiList repo={repo} />, add: { ...newWikiPageAction(repo), blockedBy } },
     projects: {
       body: <ProjectList repo={repo} />,

@@ -15,6 +15,7 @@ export const t = defineStrings('files', {
   emptyFile: 'This file is empty',
   binary: 'Binary file, open in browser',
   tooLarge: 'Too large, open in browser',
+  openPage: 'Open its web page',
   utf16: 'UTF-16 file, open in browser',
   notUtf8: 'This file is not UTF-8, so editing it here would damage it',
   symlink: 'Symbolic link',
@@ -55,7 +56,7 @@ export const t = defineStrings('files', {
 
   conflict: 'File changed on server',
   conflictMessage:
-    '{{branch}} no longer has the version that you started from, so nothing was saved. Reload shows the version on the server and sets your text aside.',
+    'The branch {{branch}} does not have the version that you started from, so nothing was saved. Reload shows the version on the server and sets your text aside.',
   reload: 'Reload',
   recreates: 'This file is not on {{branch}}',
   recreatesDetail: 'Saving creates it there with your text.',

@@ -17,7 +17,7 @@ interface Props {
 }
 
 function wordsFor(place: FilePlace, { sha, content }: RepoFile) {
-  const action = openInBrowserAction(webPathTo({ type: 'file', ...place }));
+  const action = { ...openInBrowserAction(webPathTo({ type: 'file', ...place })), label: t('openPage') };
   switch (content.type) {
     case 'symlink': {
       const { target } = content;

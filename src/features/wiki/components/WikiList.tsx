@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Card, Icon, ListGap, openTarget, PagedList, Text } from '@/components';
 import type { WikiEntry } from '@/domain/wiki';
 import { relativeTime } from '@/locales/time';
@@ -10,6 +10,11 @@ import { t } from '../strings';
 export function WikiList({ repo }: { repo: string }) {
   const spec = wikiList(repo);
   const list = usePagedQuery(spec);
+  // A wiki's other files count towards its pages, so the first rows may be further on.
+  const mustReadOn = list.rows.length === 0 && list.hasMore && !list.error;
+  useEffect(() => {
+    if (mustReadOn && !list.loadingMore) list.loadMore();
+  });
   const renderRow = useCallback(
     ({ id, title, updatedAt }: WikiEntry) => (
       <Card
@@ -26,7 +31,7 @@ export function WikiList({ repo }: { repo: string }) {
   );
   return (
     <PagedList
-      list={list}
+      list={{ ...list, loading: list.loading || mustReadOn, loadingMore: list.loadingMore && !mustReadOn }}
       keyOf={spec.keyOf}
       renderRow={renderRow}
       header={<ListGap />}
