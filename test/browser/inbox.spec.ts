@@ -100,6 +100,7 @@ test('Mark all read takes unread pages too, spares the pinned and the new, and c
   alice,
   bob,
   repo,
+  home,
   signIn,
 }) => {
   for (let number = 1; number <= 66; number++) await repo.as(bob).createIssue(`Weed bed ${number}.`);
@@ -107,9 +108,13 @@ test('Mark all read takes unread pages too, spares the pinned and the new, and c
   await alice.patch(
     `/notifications/threads/${(await threadTitled(alice, 'Weed bed 66.')).id}?to-status=pinned`,
   );
-  await signIn('/inbox');
+  await signIn();
+  await tab(page, 'Inbox').click();
   await expect(row(page, 'Weed bed 66.')).toContainText('Pinned');
   await expectCount(page, 65);
+  // Reading ahead and the reasons both follow the tab's own refresh.
+  await expect.poll(() => home.seen({ path: 'review_requested=true' }).length).toBeGreaterThan(0);
+  await expect.poll(() => home.seen({ path: '/timeline' }).length).toBeGreaterThan(1);
 
   await repo.as(bob).createIssue('Late frost');
   await bumpThread(alice, 'Weed bed 65.', () => repo.as(bob).comment(65, 'More nettles'));
@@ -221,6 +226,10 @@ test('a tablet shows the item beside the list, and keeps its row while it is ope
   await row(page, 'Slugs again').click();
   await expect(button(page, 'Open in browser')).toBeVisible();
   await untilUnread(alice, 0);
+  await repo.as(bob).createIssue('Late frost');
+  await untilUnread(alice, 1);
+  await button(page, 'Refresh').click();
+  await expect(row(page, 'Late frost')).toBeVisible();
   await expect(row(page, 'Slugs again')).toHaveAttribute('aria-pressed', 'true');
   await expect(page).toHaveURL('/inbox');
 });

@@ -10,14 +10,15 @@ export async function unreadTitles(user: Client): Promise<string[]> {
 export const untilUnread = (user: Client, count: number) =>
   eventually(async () => (await user.get('/notifications/new')).new === count);
 
-export async function threadTitled(user: Client, title: string) {
-  for (let page = 1; ; page++) {
-    const threads = await user.get(`/notifications?all=true&limit=50&page=${page}`);
-    if (threads.length === 0) throw new Error(`No thread is titled "${title}"`);
-    const found = threads.find(({ subject }) => subject.title === title);
-    if (found) return found;
-  }
-}
+/** A thread that moves to the top between two pages is missed, hence the retry. */
+export const threadTitled = (user: Client, title: string) =>
+  eventually(async () => {
+    for (let page = 1; ; page++) {
+      const threads = await user.get(`/notifications?all=true&limit=50&page=${page}`);
+      const found = threads.find(({ subject }) => subject.title === title);
+      if (found || threads.length === 0) return found;
+    }
+  });
 
 /** Does something to a thread in a later second than its last change, and waits until the inbox has it. */
 export async function bumpThread(user: Client, title: string, act: () => Promise<unknown>) {

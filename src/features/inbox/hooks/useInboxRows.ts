@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { orderByRepository, subjectKey, type InboxItem } from '@/domain/inbox';
 import { fullList, unreadList } from '@/queries/inboxLists';
@@ -11,6 +11,20 @@ export type InboxView = (typeof VIEWS)[number];
 
 /** Fewer rows than this may not fill the screen, and then no scrolling would ask for the next page. */
 const SCREENFUL = 15;
+
+/** Puts a row back in its place after a refresh has dropped it as read. */
+function useKeptRow(rows: InboxItem[], key: string | null): InboxItem[] {
+  const [kept, setKept] = useState<InboxItem | null>(null);
+  const listed = key === null ? undefined : rows.find((row) => subjectKey(row) === key);
+  if (listed && listed !== kept) setKept(listed);
+
+  return useMemo(() => {
+    if (listed || !kept || subjectKey(kept) !== key) return rows;
+    const newer = rows.filter((row) => row.updatedAt > kept.updatedAt);
+    const others = rows.filter((row) => row.updatedAt <= kept.updatedAt);
+    return [...newer, { ...kept, unread: false }, ...others];
+  }, [rows, key, kept, listed]);
+}
 
 /** The rows of one chip, in the order shown. The row with `keptKey` stays although it has been read. */
 export function useInboxRows(view: InboxView, keptKey: string | null) {
@@ -32,7 +46,8 @@ export function useInboxRows(view: InboxView, keptKey: string | null) {
     return (rows: InboxItem[]) =>
       orderByRepository(rows).filter((row) => isCurrent(row) && (matches?.(row) ?? true));
   }, [view, keptKey, matches]);
-  const rows = useMemo(() => visibleOf(list.rows), [visibleOf, list.rows]);
+  const held = useKeptRow(list.rows, keptKey);
+  const rows = useMemo(() => visibleOf(held), [visibleOf, held]);
 
   const error = list.error ?? (narrows ? reasons.error : null);
   const awaitsReasons = narrows && reasons.pending;
