@@ -56,7 +56,6 @@ export const t = defineStrings('thread', {
   textKept: 'Your text is kept.',
   locked: 'This conversation is locked. Only collaborators can comment.',
   archived: 'This repository is archived, so nothing in it can change.',
-  merged: 'A merged pull request cannot be reopened',
   notWriter: 'Needs write access to this repository',
   lockedButAllowed: 'This conversation is locked. You can comment as a collaborator.',
   stillSending: 'Wait until your comment is sent',

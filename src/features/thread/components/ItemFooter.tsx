@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StripAction } from '@/components';
 import { editDraftKey } from '@/domain/comment';
 import { useHasDraft } from '@/queries/useDraft';
 import type { TrailStop } from '@/stores/trail';
+import { useIsShort } from '../hooks/useFolding';
 import type { LoadedThread } from '../hooks/useThread';
 import { EditedComment } from './EditedComment';
 import { ItemActions } from './ItemActions';
@@ -16,18 +17,27 @@ interface Props {
   onStep?: (stop: TrailStop) => void;
 }
 
-const aboveKeyboard = { height: 6 };
-
 export function ItemFooter({ thread, typing, showsComposer, extraActions, onStep }: Props) {
   const Composer = useHasDraft(editDraftKey(thread.item)) ? EditedComment : NewComment;
+  const isShort = useIsShort();
+  // These controls cost as much to draw as the rest of the screen, so a saved thread's text goes first.
+  if (thread.isOpening && thread.detail) return <View style={styles.reserved} />;
   return (
-    <>
-      {typing ? (
-        <View style={aboveKeyboard} />
-      ) : (
-        <ItemActions thread={thread} extra={extraActions} onStep={onStep} />
+    <View style={isShort && styles.sideBySide}>
+      {!typing && <ItemActions thread={thread} extra={extraActions} onStep={onStep} />}
+      {showsComposer && (
+        <View style={[isShort && styles.beside, (typing || isShort) && styles.topmost]}>
+          <Composer key={thread.item.id} thread={thread} />
+        </View>
       )}
-      {showsComposer && <Composer key={thread.item.id} thread={thread} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The strip and an empty composer.
+  reserved: { height: 134 },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  beside: { flexGrow: 1, flexBasis: 180 },
+  topmost: { paddingTop: 6 },
+});

@@ -8,8 +8,8 @@ import { itemDetailQuery, timelineQuery } from '@/queries/thread';
 import { catchUp } from '@/queries/threadChanges';
 import { useForgeQuery } from '@/queries/useForgeQuery';
 
-/** About what a slow phone takes to draw a thread. */
-const DRAWING_MS = 300;
+/** For a frame that is slow to start, or not showing. */
+const LONGEST_WAIT_MS = 400;
 
 /** The item as it should show: from a list's row at once, then from the forge. */
 export function useThreadItem({ repo, number }: ItemRef): Item | undefined {
@@ -18,21 +18,21 @@ export function useThreadItem({ repo, number }: ItemRef): Item | undefined {
   return useLiveItem(useMemo(() => loaded ?? findSavedItem({ repo, number }), [loaded, repo, number]));
 }
 
-/** False for a moment after the key changes, so that what can wait does not compete with drawing. */
-function useIsDrawn(key: string): boolean {
+/** What can wait does so until the frame shows this item, so that it does not compete with drawing. */
+function useDrawing(key: string) {
   const [drawnKey, setDrawnKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnKey(key), DRAWING_MS);
+    const timer = setTimeout(() => setDrawnKey(key), LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [key]);
-  return drawnKey === key;
+  return { isDrawn: drawnKey === key, isOpening: drawnKey === undefined, noteDrawn: () => setDrawnKey(key) };
 }
 
 /** Reads what is missing at once and side by side, and refreshes what was saved once it is on screen. */
 export function useThread(repo: string, number: number) {
   const ref = useMemo(() => ({ repo, number }), [repo, number]);
-  const isDrawn = useIsDrawn(itemKey(ref));
-  const enabled = ({ state }: { state: { data: unknown } }) => isDrawn || state.data === undefined;
+  const drawing = useDrawing(itemKey(ref));
+  const enabled = ({ state }: { state: { data: unknown } }) => drawing.isDrawn || state.data === undefined;
   const detail = useForgeQuery({ ...itemDetailQuery(ref), enabled });
   const timeline = useForgeQuery({ ...timelineQuery(ref), enabled });
   const repository = useForgeQuery({ ...repositoryQuery(repo), enabled });
@@ -56,7 +56,7 @@ export function useThread(repo: string, number: number) {
     entries: timeline.data,
     repository: repository.data,
     error: detail.error ?? timeline.error,
-    isDrawn,
+    ...drawing,
   };
 }
 

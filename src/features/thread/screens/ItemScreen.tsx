@@ -41,7 +41,7 @@ export function ItemScreen({ repo, number, kind, onStep, extras = NO_EXTRAS }: I
   const isGone = isFailure(error, 'notFound');
   const item = isGone ? undefined : thread.item;
   const loaded = item && { ...thread, item };
-  useMarkReadOnOpen(ref);
+  useMarkReadOnOpen(item ?? ref);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const linkIsDown = useLinkIsDown();
   const { folded, setFolded, onScrolled } = useFolding(item);
@@ -101,7 +101,7 @@ export function ItemScreen({ repo, number, kind, onStep, extras = NO_EXTRAS }: I
             }))}
             value={section}
             onChange={(key) => {
-              setFolded(key !== CONVERSATION);
+              setFolded(key !== CONVERSATION || null);
               onSection?.(key);
             }}
           />
