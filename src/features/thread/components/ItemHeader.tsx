@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   fill: { flex: 1 },
-  frame: { ...readingColumn, flexGrow: 0, flexShrink: 0 },
+  frame: { ...readingColumn, flexGrow: 0 },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   assignees: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: 2 },

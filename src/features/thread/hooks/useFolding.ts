@@ -5,17 +5,16 @@ import type { Item } from '@/domain/item';
 /** Folding gives the page more room, which may bring it back to its top within this time. */
 const REBOUND_MS = 400;
 
-const SHORT_WINDOW = 480;
-
-export const useIsShort = () => useWindowDimensions().height < SHORT_WINDOW;
+export const SHORT_WINDOW = 480;
 
 const factsOf = ({ id, title, labels, assignees, milestone }: Item) =>
   JSON.stringify([id, title, labels, assignees, milestone]);
 
 /** Whether the header is folded: from when the thread is scrolled until it is back at its top, or changes. */
 export function useFolding(item: Item | undefined) {
-  const isShort = useIsShort();
-  // Null leaves it to the window: a turned phone has no room for the whole header unless asked.
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW;
+  // Null leaves it to the window: a turned phone, or large text, leaves no room for the whole header.
   const [folded, setFolded] = useState<boolean | null>(null);
   const foldedAt = useRef(0);
 

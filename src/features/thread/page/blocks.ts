@@ -1,4 +1,5 @@
-import { versionOf, type FrameBlock } from '@/components/frame';
+import type { FrameBlock } from '@/components/frame';
+import { versionOf } from '@/components/frame/version';
 import type { Attachment } from '@/domain/comment';
 import { itemKey, type Item, type ItemRef } from '@/domain/item';
 import type { Person } from '@/domain/person';

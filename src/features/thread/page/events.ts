@@ -3,7 +3,7 @@ import type { EventEntry, EventRun } from '@/domain/timeline';
 import { avatarHtml } from '@/markup/avatar';
 import { html, type SafeHtml } from '@/markup/html';
 import { timeHtml } from '@/markup/time';
-import { labelInk } from '@/styles';
+import { labelInk } from '@/styles/labelInk';
 import { eventSentences, eventText, t } from '../strings';
 
 type Sentence = keyof typeof eventSentences;
