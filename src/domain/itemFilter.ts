@@ -55,7 +55,7 @@ export function filterTest(filter: ItemFilter, myId: number): (item: Item) => bo
 }
 
 /** The forge's order. */
-export const newestFirst = (one: Item, other: Item) =>
+const newestFirst = (one: Item, other: Item) =>
   Date.parse(other.createdAt) - Date.parse(one.createdAt) || other.id - one.id;
 
 /** Puts items where the forge would list them. Those past the end of an unfinished list are left out. */

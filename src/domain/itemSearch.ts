@@ -38,6 +38,7 @@ export function newestCopies(lists: Iterable<Item[]>): Item[] {
   for (const rows of lists) {
     for (const item of rows) {
       const held = byId.get(item.id);
+      if (held === item) continue;
       if (!held || Date.parse(item.updatedAt) > Date.parse(held.updatedAt)) byId.set(item.id, item);
     }
   }

@@ -42,15 +42,13 @@ export const ledgerStore = createStore<Ledger>(() => ({
 }));
 
 ledgerStore.subscribe(({ copies, landed }, before) => {
-  if (copies !== before.copies) queryClient.setQueryData(SAVED_KEY, { copies, landed });
+  if (copies !== before.copies && copies !== blank.copies)
+    queryClient.setQueryData(SAVED_KEY, { copies, landed });
 });
 // Set again and again, and large: comparing it with its last value would be wasted.
 queryClient.setQueryDefaults(SAVED_KEY, { structuralSharing: false });
 
-onAccountEnd(() => {
-  ledgerStore.setState(blank, true);
-  savedQueries.clear();
-});
+onAccountEnd(() => ledgerStore.setState(blank, true));
 
 const ageGap = (one: Item, other: Item) => Date.parse(one.updatedAt) - Date.parse(other.updatedAt);
 
@@ -60,9 +58,18 @@ export function confirmedItem(item: Item, ledger: Ledger, key = itemKey(item)): 
   return copy && ageGap(copy, item) >= 0 ? copy : item;
 }
 
+// Each edit passes every row of a list through here, and building thousands of keys would show.
+const keys = new WeakMap<Item, string>();
+
+function keyOf(item: Item): string {
+  const key = keys.get(item) ?? itemKey(item);
+  if (!keys.has(item)) keys.set(item, key);
+  return key;
+}
+
 /** The item as it should show. It is the same object where nothing differs, so its row need not redraw. */
 export function liveItem(item: Item, ledger = ledgerStore.getState()): Item {
-  const key = itemKey(item);
+  const key = keyOf(item);
   let live = confirmedItem(item, ledger, key);
   for (const edit of ledger.pending) if (edit.key === key) live = applyChange(live, edit.change);
   return live === item ? item : replaceEqualDeep(item, live);

@@ -38,15 +38,15 @@ export function useListChoices(kind: ItemKind, fixedRepo?: string) {
   const typed = useTyped((texts) => texts[key] ?? '');
 
   const filters = useMemo(() => {
-    const { state, ...narrowing } = choice;
+    const stateNow = () => (choiceStore.getState()[key] ?? allOpen).state;
     const filter: ItemFilter = { ...choice, kind, repo: fixedRepo ?? choice.repo };
     return {
       filter,
       fixedRepo,
-      isNarrowed: Object.values(narrowing).some(Boolean),
+      isNarrowed: Object.entries(choice).some(([name, value]) => name !== 'state' && value),
       choose: (change: Partial<Choice>) =>
         choiceStore.setState((choices) => ({ [key]: { ...(choices[key] ?? allOpen), ...change } })),
-      clear: () => choiceStore.setState({ [key]: { state } }),
+      clear: () => choiceStore.setState({ [key]: { state: stateNow() } }),
     };
   }, [choice, fixedRepo, key, kind]);
 

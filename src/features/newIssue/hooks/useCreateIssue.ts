@@ -33,6 +33,7 @@ export function useCreateIssue() {
   const leaveFor = useLeaveModalFor();
   const { mutate, isPending, error } = useMutation({
     mutationFn: openIssue,
+    gcTime: 0,
     onSuccess(item, draft) {
       noteChange(null, item);
       rememberRepo(draft.repo);

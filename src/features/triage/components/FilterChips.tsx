@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { memo, useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { Chip, ChipStrip, showNote } from '@/components';
 import { isSameName } from '@/domain/itemFilter';
@@ -9,6 +10,7 @@ import type { ListChoices } from '../choices';
 import { t } from '../strings';
 import { LabelFilterSheet, OwnerFilterSheet, RepositoryFilterSheet } from './filterSheets';
 
+type Props = Pick<ListChoices, 'filters'>;
 type Toggle = 'created' | 'assigned' | 'mentioned' | 'reviewRequested' | 'thisWeek';
 
 const sheets = { owner: OwnerFilterSheet, repo: RepositoryFilterSheet, label: LabelFilterSheet };
@@ -25,7 +27,7 @@ function useAnswerableLabel({ filter: { repo, label }, choose }: ListChoices['fi
   }, [choose, unanswerable]);
 }
 
-export const FilterChips = memo(function FilterChips({ filters }: Pick<ListChoices, 'filters'>) {
+function Chips({ filters }: Props) {
   const { filter, fixedRepo, isNarrowed, choose, clear } = filters;
   const [picking, setPicking] = useState<keyof typeof sheets | null>(null);
   const Sheet = picking && sheets[picking];
@@ -66,4 +68,9 @@ export const FilterChips = memo(function FilterChips({ filters }: Pick<ListChoic
       {Sheet && <Sheet filter={filter} onChoose={choose} onClose={() => setPicking(null)} />}
     </>
   );
-});
+}
+
+const withoutState = ({ filters }: Props) => ({ ...filters.filter, state: undefined });
+
+/** A switch between Open and Closed leaves the chips as they are. */
+export const FilterChips = memo(Chips, (last, next) => shallow(withoutState(last), withoutState(next)));

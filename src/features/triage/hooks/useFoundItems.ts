@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useSettled } from '@/components/item';
 import { knownBases } from '@/connection/addresses';
 import type { Item } from '@/domain/item';
-import { filterTest, isDecidable, newestFirst, type ItemFilter } from '@/domain/itemFilter';
+import { filterTest, isDecidable, type ItemFilter } from '@/domain/itemFilter';
 import { answersLookup, lookupIn, newestCopies, wordsTest } from '@/domain/itemSearch';
 import { joinRows } from '@/domain/paging';
 import { ledgerStore, liveItem } from '@/queries/itemLedger';
@@ -22,6 +22,11 @@ export interface FoundItems extends PagedList<Item> {
 }
 
 const NONE: Item[] = [];
+/** Never read. It keeps the idle search off the key of any real list. */
+const NO_SEARCH: ItemFilter = { kind: 'issue', state: 'open', text: ' ' };
+
+/** As good as the order of creation, without parsing thousands of dates at each key. */
+const highestIdFirst = (one: Item, other: Item) => other.id - one.id;
 
 /** Matches among saved rows at once, and beneath them what the forge adds. Null while nothing is typed. */
 export function useFoundItems(
@@ -45,7 +50,7 @@ export function useFoundItems(
 
   // Each text is a query of its own, so a late reply can only fill a list that is no longer shown.
   const byWords = usePagedQuery({
-    ...itemList({ ...filter, text: asked || ' ' }),
+    ...itemList(asked ? { ...filter, text: asked } : NO_SEARCH),
     enabled: isAsked && !isLookup,
   });
   const byNumber = useQuery({ ...lookupQuery(lookup ?? { number: 0 }), enabled: isAsked && isLookup });
@@ -71,7 +76,7 @@ export function useFoundItems(
     const added = answered
       .filter((item) => lookup || matches(live(item)) || !matches(item) || isHeld(item))
       .map(live);
-    return joinRows(({ id }) => id, local.sort(newestFirst), added);
+    return joinRows(({ id }) => id, local.sort(highestIdFirst), added);
   }, [answered, filter, held, ledger, lookup, myId, saved, text]);
 
   if (!isTyped) return null;
