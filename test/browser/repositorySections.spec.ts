@@ -51,6 +51,8 @@ test('a private README shows its pictures, and its links open files and folders'
 });
 
 test('commits page, and open with their files', async ({ signIn, repo }) => {
+  // Seeding takes a call for each commit.
+  test.slow();
   for (let number = 1; number <= 30; number++) {
     await repo.commit({ [`${number}.txt`]: `Row ${number}` }, { message: `Sow row ${number}` });
   }
