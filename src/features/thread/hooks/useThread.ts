@@ -25,7 +25,14 @@ function useDrawing(key: string) {
     const timer = setTimeout(() => setDrawnKey(key), LONGEST_WAIT_MS);
     return () => clearTimeout(timer);
   }, [key]);
-  return { isDrawn: drawnKey === key, isOpening: drawnKey === undefined, noteDrawn: () => setDrawnKey(key) };
+  return useMemo(
+    () => ({
+      isDrawn: drawnKey === key,
+      isOpening: drawnKey === undefined,
+      noteDrawn: () => setDrawnKey(key),
+    }),
+    [drawnKey, key],
+  );
 }
 
 /** Reads what is missing at once and side by side, and refreshes what was saved once it is on screen. */
@@ -48,16 +55,20 @@ export function useThread(repo: string, number: number) {
     [ref, itemId],
   );
 
-  return {
-    /** As the route names it, which after a rename differs from the item. */
-    ref,
-    item,
-    detail: detail.data,
-    entries: timeline.data,
-    repository: repository.data,
-    error: detail.error ?? timeline.error,
-    ...drawing,
-  };
+  const error = detail.error ?? timeline.error;
+  return useMemo(
+    () => ({
+      /** As the route names it, which after a rename differs from the item. */
+      ref,
+      item,
+      detail: detail.data,
+      entries: timeline.data,
+      repository: repository.data,
+      error,
+      ...drawing,
+    }),
+    [ref, item, detail.data, timeline.data, repository.data, error, drawing],
+  );
 }
 
 export type Thread = ReturnType<typeof useThread>;

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ErrorState, FailureNotice, Screen, SectionTabs } from '@/components';
@@ -21,7 +21,7 @@ import { ItemMenu, type MenuStage } from '../components/ItemMenu';
 import { SectionStack } from '../components/SectionStack';
 import type { ItemExtras } from '../extras';
 import { useFolding } from '../hooks/useFolding';
-import { useThread } from '../hooks/useThread';
+import { useThread, type Thread } from '../hooks/useThread';
 import { t } from '../strings';
 
 export interface ItemScreenProps extends ItemRef {
@@ -35,13 +35,25 @@ export interface ItemScreenProps extends ItemRef {
 const CONVERSATION = 'conversation';
 const NO_EXTRAS: ItemExtras = {};
 
-export function ItemScreen({ repo, number, kind, onStep, extras = NO_EXTRAS }: ItemScreenProps) {
-  const thread = useThread(repo, number);
+export function ItemScreen({ repo, number, ...props }: ItemScreenProps) {
+  return <ThreadLayout {...props} thread={useThread(repo, number)} />;
+}
+
+/** Marking redraws the lists and counts beneath, so it is mounted once the thread is on screen. */
+function ReadReceipt({ item }: { item: ItemRef }) {
+  useMarkReadOnOpen(item);
+  return null;
+}
+
+type LayoutProps = Omit<ItemScreenProps, keyof ItemRef> & { thread: Thread };
+
+// A query draws its component again when it starts, too, although nothing on screen changes.
+const ThreadLayout = memo(function ThreadLayout({ thread, kind, onStep, extras = NO_EXTRAS }: LayoutProps) {
   const { ref, detail, error } = thread;
+  const { repo, number } = ref;
   const isGone = isFailure(error, 'notFound');
   const item = isGone ? undefined : thread.item;
   const loaded = item && { ...thread, item };
-  useMarkReadOnOpen(item ?? ref);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const linkIsDown = useLinkIsDown();
   const { folded, setFolded, onScrolled } = useFolding(item);
@@ -117,8 +129,9 @@ export function ItemScreen({ repo, number, kind, onStep, extras = NO_EXTRAS }: I
         sections={[{ key: CONVERSATION, content: conversation }, ...sections]}
       />
       {loaded && menu && <ItemMenu thread={loaded} stage={menu} onStage={setMenu} />}
+      {thread.isDrawn && <ReadReceipt item={item ?? ref} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ notice: { ...readingColumn, padding: space.gutter } });
