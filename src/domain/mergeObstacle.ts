@@ -3,8 +3,7 @@ import type { MergeRules, Pull } from './pull';
 import type { MergeStyle } from './repository';
 import { countApprovals, type Review } from './review';
 
-export type MergeObstacle =
-  'moved' | 'draft' | 'conflict' | 'notAllowed' | 'noStyle' | 'approvals' | 'behind';
+type MergeObstacle = 'moved' | 'draft' | 'conflict' | 'notAllowed' | 'noStyle' | 'approvals' | 'behind';
 
 interface Known {
   pull: Pull;

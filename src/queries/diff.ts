@@ -65,9 +65,9 @@ export function diffQuery(item: ItemRef, revision: Revision, lineCount: number) 
     return { tooLarge: true, files: await fetchChangedFiles(item, options) };
   }
 
-  return queryOptions({
+  return queryOptions<Diff>({
     queryKey,
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     structuralSharing: false,
     gcTime: 60_000,
     meta: lineCount > SAVED_LINES && lineCount <= MAX_DIFF_LINES ? { save: false } : undefined,

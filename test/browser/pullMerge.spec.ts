@@ -55,17 +55,13 @@ test('at a glance: a fork, verdicts, checks and requesting a reviewer', async ({
   });
   // The API of this Gitea cannot resolve a comment, so the reply is marked on its way.
   home.fail(
-    async ({ forward, send }) => {
-      const { status, body } = await forward();
+    async (exchange) => {
+      const { body } = await exchange.forward();
       const resolved = JSON.parse(body.toString()).map((comment) => ({
         ...comment,
         resolver: { login: 'dave' },
       }));
-      await send({
-        status,
-        headers: { 'content-type': 'application/json' },
-        body: Buffer.from(JSON.stringify(resolved)),
-      });
+      await faults.json(200, resolved)(exchange);
     },
     { path: /reviews\/\d+\/comments/ },
   );
@@ -118,7 +114,7 @@ test('a merge offers the allowed styles, names failing checks, and shows in the 
   await alice.post(`${repo.path}/statuses/${head}`, { context: 'tests', state: 'failure' });
   await whenMergeable(repo, bob);
   const page = await signIn('/pulls');
-  await page.getByText('Plant beans').click();
+  await page.getByRole('button', { name: /^Open Plant beans/ }).click();
 
   await button(page, 'Merge').click();
   await expect(page.getByRole('radio')).toHaveText(['Squash into one commit', 'Create merge commit']);

@@ -212,16 +212,12 @@ test('a pending review is shown before it goes out, and a reply that is still pe
   await expect(page.getByText('From the desk')).toBeVisible();
   expect(await reviewsOf(repo, bob)).toEqual([]);
 
-  const keepPending = async ({ request, send }) => {
+  const keepPending = async (exchange) => {
     const stored = await alice.post(`${repo.path}/pulls/1/reviews`, {
-      ...JSON.parse(request.body),
+      ...JSON.parse(exchange.request.body),
       event: 'PENDING',
     });
-    await send({
-      status: 200,
-      headers: { 'content-type': 'application/json' },
-      body: Buffer.from(JSON.stringify(stored)),
-    });
+    await faults.json(200, stored)(exchange);
   };
   home.fail(keepPending, { method: 'POST', path: '/reviews', times: 1 });
   await expect(button(page, 'Submit review')).not.toHaveAttribute('aria-busy', 'true');

@@ -10,7 +10,7 @@ import { markWords, pairRows, reveal, type Piece } from './words';
 export const LINE_ACTION = 'line';
 export const WHOLE_LINE_ACTION = 'whole-line';
 
-export interface LinesView {
+interface LinesView {
   file: DiffFile;
   position: number;
   /** Rows `start` up to `end`. */

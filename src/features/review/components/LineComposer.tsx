@@ -2,15 +2,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { ask, IconButton, Input, Text } from '@/components';
+import { ask, IconButton, Input } from '@/components';
 import { readingColumn } from '@/components/placement';
 import { isSameAnchor, keepTyping, type DraftComment, type ReviewDraft } from '@/domain/reviewDraft';
-import { placeText } from '@/markup/diff/remarks';
-import { reveal } from '@/markup/diff/words';
 import { defineStyles, radius, space } from '@/styles';
 import type { ChangeDraft } from '../hooks/useReviewDraft';
 import { t } from '../strings';
 import { deleteWithUndo } from './deleteWithUndo';
+import { LinePlace } from './LinePlace';
 
 interface Props {
   typing: DraftComment;
@@ -34,12 +33,7 @@ export function LineComposer({ typing, comments, change }: Props) {
     <View style={readingColumn}>
       <View style={styles.row}>
         <View style={styles.place}>
-          <Text variant="strong" numberOfLines={1} ellipsizeMode="head">
-            {t('place', { path: reveal(typing.path), place: placeText(typing) })}
-          </Text>
-          <Text variant="code" ink="muted" numberOfLines={1}>
-            {reveal(typing.code.at(-1)?.slice(1).trim() ?? '')}
-          </Text>
+          <LinePlace anchor={typing} />
         </View>
         {written && (
           <IconButton

@@ -5,14 +5,11 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ErrorState, LoadingState, type StripAction } from '@/components';
 import { itemKey, type Item } from '@/domain/item';
-import { reviewDraftKey, type ReviewDraft } from '@/domain/reviewDraft';
-import { useStore } from 'zustand';
 import { diffPrefetch } from '@/queries/diff';
 import { prefetchWhenIdle } from '@/queries/prefetch';
 import { refreshPull } from '@/queries/pull';
 import { repositoryQuery } from '@/queries/repository';
 import { useMe } from '@/queries/useAccount';
-import { draftsStore } from '@/stores/drafts';
 import { MergeDialog } from '../components/MergeDialog';
 import { ReviewerPicker } from '../components/ReviewerPicker';
 import { REQUEST_REVIEW_ACTION } from '../page/glance';
@@ -21,6 +18,7 @@ import { ReviewForm } from '../screens/ReviewForm';
 import { t } from '../strings';
 import { useConversationParts } from './useConversationParts';
 import { useReviewBlock } from './useReviewBlock';
+import { useDraftPart } from './useReviewDraft';
 import { useSeenPull } from './useSeenPull';
 
 interface Place {
@@ -52,10 +50,7 @@ export function usePullParts(repo: string, number: number, item: Item | undefine
   const me = useMe();
   const repository = useQuery({ ...repositoryQuery(repo), enabled: false }).data;
   const blockedBy = useReviewBlock(repo, 'send');
-  const draftCount = useStore(
-    draftsStore,
-    (drafts) => (drafts[reviewDraftKey(ref)]?.value as ReviewDraft | undefined)?.comments.length,
-  );
+  const draftCount = useDraftPart(ref, 'comments').length;
   const isOpen = item?.state === 'open';
   const mayRequest = isOpen && !blockedBy && (Boolean(repository?.canPush) || item.author.id === me.id);
   const conversation = useConversationParts(ref, pull, item?.author.id, mayRequest);

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { itemKey, type ItemRef } from '@/domain/item';
 import { hasMovedFrom, isCatchingUp, type Pull, type Revision } from '@/domain/pull';
 import { reviewDraftKey, type ReviewDraft } from '@/domain/reviewDraft';
 import { queryClient } from '@/queries/client';
 import { pullQuery } from '@/queries/pull';
 import { useForgeQuery } from '@/queries/useForgeQuery';
-import { draftsStore, readDraft, saveDraft } from '@/stores/drafts';
+import { readDraft, saveDraft } from '@/stores/drafts';
+import { useDraftPart } from './useReviewDraft';
 
 /** After a push the forge updates the diff and looks for conflicts in the background. */
 const LOOK_AGAIN_MS = [1000, 3000, 8000, 20_000];
@@ -29,10 +29,7 @@ export function useSeenPull(item: ItemRef, isActedOn: boolean) {
   const { data: pull, error, isFetchedAfterMount, refetch } = useForgeQuery(pullQuery(item));
   const key = itemKey(item);
   const draftKey = reviewDraftKey(item);
-  const drafted = useStore(
-    draftsStore,
-    (drafts) => (drafts[draftKey]?.value as ReviewDraft | undefined)?.revision,
-  );
+  const drafted = useDraftPart(item, 'revision');
   const [held, hold] = useState<{ key: string; revision: Revision }>();
   const own = held?.key === key ? held.revision : undefined;
   if (pull && !own && (isFetchedAfterMount || isActedOn)) hold({ key, revision: drafted ?? pull.revision });

@@ -32,7 +32,7 @@ export interface Unfolding {
   whole: Record<number, number[]>;
 }
 
-export interface DiffView extends Unfolding {
+interface DiffView extends Unfolding {
   repo: string;
   revision: Revision;
   files: readonly DiffFile[];

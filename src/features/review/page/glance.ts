@@ -37,7 +37,7 @@ const checkHues: Record<CheckState, Hue> = {
 };
 const urgency = ({ state }: Check) => Object.keys(checkHues).indexOf(state);
 
-export interface Glance {
+interface Glance {
   repo: string;
   /** What the forge calls itself. A check's relative link starts at its host. */
   rootUrl: string;

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState, Notice } from '@/components';
 import { HtmlFrame } from '@/components/frame';
-import { isFailure } from '@/domain/failure';
 import { revisionKey, shortSha } from '@/domain/pull';
 import { reviewDraftKey } from '@/domain/reviewDraft';
 import { webPathTo } from '@/domain/target';
@@ -76,7 +75,7 @@ export function FilesChanged({ seen, active, onRefresh, onReview }: Props) {
         </>
       );
     }
-    if (!diff && error && !isFailure(error, 'conflict')) return <ErrorState error={error} onRetry={retry} />;
+    if (!diff && error) return <ErrorState error={error} onRetry={retry} />;
     if (diff?.files.length === 0)
       return <EmptyState icon={FileCheck} title={t('noChanges')} detail={t('noChangesDetail')} />;
     return (

@@ -16,22 +16,14 @@ import {
   TextField,
 } from '@/components';
 import { readingColumn } from '@/components/placement';
-import type { LineAnchor } from '@/domain/lineAnchor';
 import { VERDICTS } from '@/domain/review';
-import {
-  keepTyping,
-  missingFrom,
-  reviewDraftKey,
-  startTyping,
-  type DraftComment,
-} from '@/domain/reviewDraft';
+import { keepTyping, missingFrom, reviewDraftKey, startTyping } from '@/domain/reviewDraft';
 import { failureText } from '@/locales/failures';
-import { placeText } from '@/markup/diff/remarks';
-import { reveal } from '@/markup/diff/words';
 import { lineCommentsQuery, reviewsQuery } from '@/queries/pull';
 import { useWasAttempted } from '@/queries/useDraft';
 import { space } from '@/styles';
 import { deleteWithUndo } from '../components/deleteWithUndo';
+import { LinePlace, placeOf } from '../components/LinePlace';
 import { MovedNotice } from '../components/MovedNotice';
 import { useReviewBlock } from '../hooks/useReviewBlock';
 import { useReviewDraft } from '../hooks/useReviewDraft';
@@ -46,20 +38,6 @@ interface Props {
 }
 
 const icons = { approve: Check, requestChanges: FileDiff, comment: MessageSquare };
-
-const placeOf = (anchor: LineAnchor) => t('place', { path: reveal(anchor.path), place: placeText(anchor) });
-
-function CommentWords({ comment }: { comment: DraftComment }) {
-  return (
-    <>
-      <Text variant="strong">{placeOf(comment)}</Text>
-      <Text variant="code" ink="muted" numberOfLines={1}>
-        {reveal(comment.code.at(-1)?.slice(1).trim() ?? '')}
-      </Text>
-      <Text>{comment.body}</Text>
-    </>
-  );
-}
 
 export function ReviewForm({ seen, onShowFiles, onSubmitted }: Props) {
   const { item, revision, moved, showNewest } = seen;
@@ -90,7 +68,8 @@ export function ReviewForm({ seen, onShowFiles, onSubmitted }: Props) {
               )}
               {pending.map((comment) => (
                 <Card key={comment.id}>
-                  <CommentWords comment={comment} />
+                  <LinePlace anchor={comment} />
+                  <Text>{comment.body}</Text>
                 </Card>
               ))}
             </View>
@@ -138,7 +117,8 @@ export function ReviewForm({ seen, onShowFiles, onSubmitted }: Props) {
                     />
                   }
                 >
-                  <CommentWords comment={comment} />
+                  <LinePlace anchor={comment} />
+                  <Text>{comment.body}</Text>
                 </Card>
               ))}
             </View>

@@ -23,6 +23,7 @@ import { editWithUndo, toggleSteps } from '@/components/item';
 import { useAge } from '@/components/useAge';
 import { commentDraftKey } from '@/domain/comment';
 import { itemStatus, type Item } from '@/domain/item';
+import { reviewDraftKey } from '@/domain/reviewDraft';
 import type { Person } from '@/domain/person';
 import { useIsUnread } from '@/queries/inbox';
 import { useHasDraft } from '@/queries/useDraft';
@@ -78,7 +79,8 @@ function ItemCard(props: Props) {
   const { labels, assignees, commentsCount } = item;
   const styles = useStyles();
   const unread = useIsUnread(item);
-  const hasDraft = useHasDraft(commentDraftKey(item));
+  const hasReviewDraft = useHasDraft(reviewDraftKey(item));
+  const hasDraft = useHasDraft(commentDraftKey(item)) || hasReviewDraft;
   const age = useAge(item.updatedAt);
   const status = itemStatus(item);
   const names = assignees.map(({ login }) => login).join(', ');
