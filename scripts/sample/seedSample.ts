@@ -101,13 +101,11 @@ export async function seedSample(forge: Forge) {
   await garden.commit(gardenFiles, { message: 'Water the driest bed each morning' });
 
   for (const repo of [recipes, dotfiles, lab, garden]) await addIssues(repo, people);
-  await lab
-    .as(bob)
-    .createPull('Pin the database and the proxy', pinChange, {
-      head: 'pin',
-      body: 'For #7.',
-      reviewers: [alice.login],
-    });
+  await lab.as(bob).createPull('Pin the database and the proxy', pinChange, {
+    head: 'pin',
+    body: 'For #7.',
+    reviewers: [alice.login],
+  });
   await addGardenPulls(garden, people);
 
   await alice.put(`/user/starred/${lab.fullName}`);
