@@ -1,4 +1,4 @@
-import { isAxiosError, type AxiosRequestConfig, type InternalAxiosRequestConfig } from 'axios';
+import { isAxiosError, isCancel, type AxiosRequestConfig, type InternalAxiosRequestConfig } from 'axios';
 
 import { ForgeError, isFailure } from '@/domain/failure';
 import type { Address } from '@/domain/server';
@@ -112,12 +112,15 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
     return send(trip);
   }
 
-  function onNoReply(error: unknown): Promise<Reply<unknown>> {
+  async function onNoReply(error: unknown): Promise<Reply<unknown>> {
     if (!isAxiosError(error) || !error.config) throw error;
     const trip = tripOf(error.config);
     trip.release();
     if (isFailure(error.cause, 'tooLarge')) throw error.cause;
     if (trip.options.signal?.aborted) throw new ForgeError('cancelled');
+    // A browser hides a picture that comes without CORS headers, which says nothing about the address.
+    const mayBeHidden = trip.options.root && !isCancel(error);
+    if (mayBeHidden && (await chooser.answers(trip.address))) throw new ForgeError('notFound');
     return fallBack(trip);
   }
 

@@ -9,7 +9,11 @@ import type { CallOptions } from './call';
 import * as forge from './generated/forge';
 import { toPage, toRows } from './mappers';
 
-const kindByMode: Record<number, FileEntry['kind']> = { 40000: 'folder', 120000: 'symlink', 160000: 'submodule' };
+const kindByMode: Record<number, FileEntry['kind']> = {
+  40000: 'folder',
+  120000: 'symlink',
+  160000: 'submodule',
+};
 
 const toEntry = (entry: forge.GitEntry): FileEntry => ({
   name: entry.path ?? '',
@@ -33,7 +37,9 @@ async function fetchTree(repo: string, name: string): Promise<FileEntry[]> {
   };
   const first = await read(name, 1);
   const pages = first.tree?.length ? Math.ceil((first.total_count ?? 0) / first.tree.length) : 1;
-  const rest = await Promise.all(Array.from({ length: pages - 1 }, (_, at) => read(first.sha ?? name, at + 2)));
+  const rest = await Promise.all(
+    Array.from({ length: pages - 1 }, (_, at) => read(first.sha ?? name, at + 2)),
+  );
   return sortEntries([first, ...rest].flatMap(({ tree }) => toRows(tree, toEntry)));
 }
 
@@ -81,7 +87,14 @@ interface StoredChange {
 const staleWords = /^(sha does not match|repository file already exists)/;
 
 /** Fails with `conflict` unless the branch holds just the version that the change expects. */
-export async function commitFile({ repo, path, branch, sha, bytes, message }: FileChange): Promise<StoredChange> {
+export async function commitFile({
+  repo,
+  path,
+  branch,
+  sha,
+  bytes,
+  message,
+}: FileChange): Promise<StoredChange> {
   const body = { branch, message, content: fromUint8Array(bytes) };
   try {
     const { data } = await (sha
@@ -107,7 +120,9 @@ const toBranch = (branch: forge.Branch): Branch => ({
 });
 
 export const fetchBranches = (repo: string, options?: CallOptions) =>
-  readAllPages(async (page) => toPage(await forge.repoListBranches(...splitRepo(repo), page, options), toBranch));
+  readAllPages(async (page) =>
+    toPage(await forge.repoListBranches(...splitRepo(repo), page, options), toBranch),
+  );
 
 /** Null for a tag, a commit, or the branch that an empty repository has yet to get. */
 export async function fetchBranch(repo: string, name: string, options?: CallOptions): Promise<Branch | null> {

@@ -24,7 +24,11 @@ const toProject = (project: WireProject): Project => ({
 const urlOf = (repo: string) => `/repos/${encodePath(repo)}/projects`;
 
 /** A server with no projects API gives no rows and no total. */
-export async function fetchProjects(repo: string, page: PageRequest, options?: CallOptions): Promise<Page<Project>> {
+export async function fetchProjects(
+  repo: string,
+  page: PageRequest,
+  options?: CallOptions,
+): Promise<Page<Project>> {
   const call = { url: urlOf(repo), params: { state: 'all', ...page } };
   const { status, data, total } = await request<WireProject[] | null>(call, { ...options, expect: [404] });
   if (status === 404) return { rows: [], total: null, received: 0 };
@@ -32,5 +36,7 @@ export async function fetchProjects(repo: string, page: PageRequest, options?: C
 }
 
 export async function createProject(repo: string, data: NewProject): Promise<Project> {
-  return toProject((await request<WireProject | null>({ url: urlOf(repo), method: 'POST', data })).data ?? {});
+  return toProject(
+    (await request<WireProject | null>({ url: urlOf(repo), method: 'POST', data })).data ?? {},
+  );
 }

@@ -1,5 +1,11 @@
 import type { Page, PageRequest } from '@/domain/paging';
-import { MERGE_STYLES, type MergeStyle, type NewRepository, type Repository, type RepositorySettings } from '@/domain/repository';
+import {
+  MERGE_STYLES,
+  type MergeStyle,
+  type NewRepository,
+  type Repository,
+  type RepositorySettings,
+} from '@/domain/repository';
 import { splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
@@ -74,7 +80,10 @@ export async function createRepository({ withReadme, ...fields }: NewRepository)
   return toRepository((await forge.createCurrentUserRepo({ ...fields, ...readme })).data ?? {});
 }
 
-export async function editRepository(repo: string, changes: Partial<RepositorySettings>): Promise<Repository> {
+export async function editRepository(
+  repo: string,
+  changes: Partial<RepositorySettings>,
+): Promise<Repository> {
   const body = {
     description: changes.description,
     website: changes.website,

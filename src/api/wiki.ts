@@ -25,7 +25,11 @@ export async function fetchWikiEntries(
   { page, limit }: PageRequest,
   options?: CallOptions,
 ): Promise<Page<WikiEntry>> {
-  const reply = await forge.repoGetWikiPages(...splitRepo(repo), { page, limit }, { ...options, expect: [404] });
+  const reply = await forge.repoGetWikiPages(
+    ...splitRepo(repo),
+    { page, limit },
+    { ...options, expect: [404] },
+  );
   // A wiki with no pages is not found.
   if (reply.status === 404) return { rows: [], total: 0, received: 0 };
   const rows = toRows(reply.data, toEntry);
@@ -42,6 +46,9 @@ export async function fetchWikiPage(repo: string, id: string, options?: CallOpti
 }
 
 export async function createWikiPage(repo: string, title: string, text: string): Promise<WikiPage> {
-  const { data } = await forge.repoCreateWikiPage(...splitRepo(repo), { title, content_base64: encode(text) });
+  const { data } = await forge.repoCreateWikiPage(...splitRepo(repo), {
+    title,
+    content_base64: encode(text),
+  });
   return toWikiPage(data ?? {});
 }

@@ -95,6 +95,16 @@ export async function reconnect(): Promise<boolean> {
     .then(Boolean, () => false);
 }
 
+/** Behind a sign-in proxy even an avatar needs the address's extra headers. */
+export async function isBehindProxy(): Promise<boolean> {
+  const secrets = await openSession().then(
+    (open) => open.secrets,
+    () => null,
+  );
+  const endpoint = serverStore.getState().server?.activeEndpoint ?? 'primary';
+  return Object.keys(secrets?.headers[endpoint] ?? {}).length > 0;
+}
+
 export const preferPrimary = async () => opened?.chooser.preferPrimary();
 
 function learnFrom(error: unknown): void {

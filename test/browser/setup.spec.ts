@@ -147,6 +147,19 @@ test('set up away from home: the silent address is kept, and used once it answer
   expect(away.seen({ path: /\/user$/ })[0].headers['x-gate']).toBe('open-sesame');
   expect(await storedText(page)).not.toContain('open-sesame');
 
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  const allowed = { 'access-control-allow-origin': '*' };
+  away.fail(
+    async (exchange) => {
+      if (!exchange.request.headers['x-gate']) return faults.proxySignIn()(exchange);
+      const reply = await exchange.forward();
+      return exchange.send({ ...reply, headers: { ...reply.headers, ...allowed } });
+    },
+    { path: '/avatars/' },
+  );
+  await page.reload();
+  await expect(page.locator('img[src^="data:image/"]').first()).toBeVisible();
+
   await home.heal();
   await page.reload();
   await expect(shown(page, 'Using local address').first()).toBeVisible();

@@ -2,6 +2,7 @@ import { fromUint8Array } from 'js-base64';
 import pLimit from 'p-limit';
 import { fetchPrivateImage, fetchPublicImage } from '@/api/media';
 import { activeUrl, knownBases } from '@/connection/addresses';
+import { isBehindProxy } from '@/connection/session';
 import { destinationOf, forgePathOf, mediaAt } from '@/domain/forgeLink';
 import { onAccountEnd } from '@/stores/accountEnd';
 import type { ImageReply } from './protocol';
@@ -65,7 +66,8 @@ export async function loadPicture(address: string, tapped: boolean): Promise<Ima
   const path = forgePathOf(address, bases);
   if (path !== undefined) {
     const media = mediaAt(path);
-    if (media?.isPrivate) return cached(media.path, () => forgeQueue(fetchPrivateImage, media.path));
+    if (media && (media.isPrivate || (await isBehindProxy())))
+      return cached(media.path, () => forgeQueue(fetchPrivateImage, media.path));
     // Such as a workflow's badge: not known to be a picture, so it gets no token.
     const url = activeUrl(media?.path ?? path);
     if (media || tapped) return cached(url, () => forgeQueue(fetchPublicImage, url));
