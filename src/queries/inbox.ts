@@ -1,29 +1,47 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { CallOptions } from '@/api/call';
 import { fetchWholeInbox, type InboxFilter } from '@/api/inbox';
 import { fetchIsMuted, fetchIsWatching, setMuted, setWatching } from '@/api/subscriptions';
 import { notifier } from '@/device/notifier';
-import { newestOf, subjectKey, type InboxItem } from '@/domain/inbox';
+import { newestOf, subjectKey, toSeconds, type InboxItem } from '@/domain/inbox';
 import { itemKey, type ItemRef } from '@/domain/item';
 import { joinRows } from '@/domain/paging';
 import type { Scope } from '@/domain/scopes';
 import { currentServer } from '@/stores/server';
 
 import { queryClient } from './client';
-import { listingOf, unreadKeysStore, unreadList } from './inboxLists';
+import { listingOf, unreadList, unreadStore } from './inboxLists';
 import { markRead } from './inboxMarks';
 import { afterInboxWrites } from './inboxWrites';
 import { callOptions } from './prefetch';
 import { useWriteBlock } from './useAccount';
+import { extendList } from './usePagedQuery';
 
-/** Whether the inbox, as far as it has been read, holds unread activity on an item. */
-export function useIsUnread(ref: ItemRef): boolean {
-  const key = itemKey(ref);
-  return useStore(unreadKeysStore, ({ keys }) => keys.has(key));
+const IDLE_CHECK_MS = 1000;
+
+/** Whether an item has unread activity. One that is older than the inbox's pages sends for another. */
+export function useIsUnread(item: ItemRef & { updatedAt: string }): boolean {
+  const key = itemKey(item);
+  const answer = useStore(unreadStore, ({ keys, unknownUntil }) => {
+    if (keys.has(key)) return true;
+    return unknownUntil > 0 && toSeconds(item.updatedAt) <= unknownUntil ? unknownUntil : false;
+  });
+
+  useEffect(() => {
+    if (typeof answer === 'boolean') return;
+    const timer = setInterval(() => {
+      if (queryClient.isFetching() > 0) return;
+      clearInterval(timer);
+      extendList(unreadList).catch(() => undefined);
+    }, IDLE_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [answer]);
+
+  return answer === true;
 }
 
 /** Asks only for what the inbox, or an earlier look at this repository, cannot know. */

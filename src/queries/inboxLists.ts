@@ -1,9 +1,10 @@
 import type { Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { fetchInbox, type InboxFilter } from '@/api/inbox';
-import { subjectKey, type InboxItem } from '@/domain/inbox';
-import type { Listing } from '@/domain/paging';
+import { oldestOf, subjectKey, type InboxItem } from '@/domain/inbox';
+import { KEPT_PAGES, type Listing } from '@/domain/paging';
 import { onAccountEnd } from '@/stores/accountEnd';
 
 import { queryClient, savedQueries } from './client';
@@ -26,11 +27,24 @@ export const fullList = inboxList('all', ['unread', 'pinned', 'read']);
 export const listingOf = ({ queryKey }: ListSpec<InboxItem>) =>
   savedQueries.read<Listing<InboxItem>>(queryKey);
 
-const unreadKeysOf = (listing?: Listing<InboxItem>) =>
-  new Set(listing?.rows.filter((row) => row.unread).map(subjectKey));
+function unreadOf(listing?: Listing<InboxItem>) {
+  const canGrow = listing && !listing.done && listing.pages < KEPT_PAGES;
+  return {
+    keys: new Set(listing?.rows.filter((row) => row.unread).map(subjectKey)),
+    /** Threads up to this time may be on a page that is still worth reading. */
+    unknownUntil: canGrow ? oldestOf(listing.rows) : 0,
+  };
+}
 
-export const unreadKeysStore = createStore(() => ({ keys: unreadKeysOf(listingOf(unreadList)) }));
-onAccountEnd(() => unreadKeysStore.setState({ keys: new Set() }));
+export const unreadStore = createStore(() => unreadOf(listingOf(unreadList)));
+onAccountEnd(() => unreadStore.setState(unreadOf()));
+
+function noteUnread(listing: Listing<InboxItem>): void {
+  const next = unreadOf(listing);
+  // Saved data is restored while a screen draws, when no other may be told to draw.
+  const { keys, unknownUntil } = unreadStore.getState();
+  if (unknownUntil !== next.unknownUntil || !shallow(keys, next.keys)) unreadStore.setState(next);
+}
 
 const refreshLists = () => queryClient.invalidateQueries({ queryKey: INBOX_LISTS }, { cancelRefetch: false });
 const refreshCount = () => queryClient.invalidateQueries(unreadCountQuery, { cancelRefetch: false });
@@ -56,10 +70,7 @@ queryClient.getQueryCache().subscribe((event) => {
     if (fetched && state.data !== lastCount && !countsAgree()) void refreshLists();
     lastCount = state.data;
   } else if (queryKey.join() === unreadList.queryKey.join()) {
-    const keys = unreadKeysOf(state.data as Listing<InboxItem>);
-    const held = unreadKeysStore.getState().keys;
-    if (keys.size !== held.size || [...keys].some((key) => !held.has(key)))
-      unreadKeysStore.setState({ keys });
+    noteUnread(state.data as Listing<InboxItem>);
     if (fetched && !countsAgree()) void refreshCount();
   } else if (fetched && queryKey.join() === fullList.queryKey.join()) void refreshCount();
 });

@@ -233,3 +233,26 @@ test('a tablet shows the item beside the list, and keeps its row while it is ope
   await expect(row(page, 'Slugs again')).toHaveAttribute('aria-pressed', 'true');
   await expect(page).toHaveURL('/inbox');
 });
+
+test('an issue list shows unread activity that is past the first page of the inbox', async ({
+  page,
+  alice,
+  bob,
+  repo,
+  signIn,
+}) => {
+  const shed = await alice.createRepo('shed');
+  await shed.addCollaborator(bob);
+  await shed.as(bob).createIssue('Oil the hinges', { assignees: [alice.login] });
+  const { updated_at } = await threadTitled(alice, 'Oil the hinges');
+  await expect.poll(Date.now).toBeGreaterThan(Date.parse(updated_at) + 2000);
+  for (let number = 1; number <= 32; number++) await repo.as(bob).createIssue(`Weed bed ${number}.`);
+  await untilUnread(alice, 33);
+  await signIn('/issues');
+
+  await button(page, 'Assigned to me').click();
+  await expect(row(page, 'Oil the hinges').getByRole('img', { name: /unread/i })).toBeVisible();
+  await row(page, 'Oil the hinges').click();
+  await untilUnread(alice, 32);
+  await expectCount(page, 32);
+});

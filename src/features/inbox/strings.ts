@@ -21,7 +21,7 @@ export const t = defineStrings('inbox', {
   markAll: 'Mark all read',
   markedAll_one: '{{count}} notification marked read',
   markedAll_other: '{{count}} notifications marked read',
-  markedNone: 'What is left arrived just now',
+  markedNone: 'Nothing here was unread',
   markRead: 'Mark read',
   markUnread: 'Mark unread',
   markRowRead: 'Mark {{row}} read',

@@ -15,7 +15,18 @@ const failures = {
 
 const step = fc.record({
   act: fc.constantFrom(
-    ...['issue', 'issue', 'burst', 'reply', 'reply', 'reply', 'ownReply', 'release', 'read', 'read'],
+    ...[
+      'issue',
+      'issue',
+      'burst',
+      'reply',
+      'reply',
+      'replyAroundPoll',
+      'ownReply',
+      'release',
+      'read',
+      'read',
+    ],
     ...['undo', 'undo', 'poll', 'poll', 'poll', 'twoPolls', 'cutPoll', 'fail', 'heal', 'restart', 'skew'],
   ),
   pick: fc.nat(1000),
@@ -80,6 +91,11 @@ async function play(steps: Step[], firstSkew: number) {
       for (let left = 3 + (pick % 9); left > 0; left--) await openIssue();
     },
     reply: ({ number, body }) => (owed.add(body), asBob.comment(number, 'Any news?')),
+    async replyAroundPoll(issue, pick) {
+      await acts.reply(issue, pick);
+      await poll();
+      await acts.reply(issue, pick);
+    },
     ownReply: ({ number }) => world.repo.comment(number, 'Not yet'),
     release: () => (owed.add(`Release: Crop ${++serial}`), world.release(`Crop ${serial}`)),
     async read(issue) {
