@@ -17,7 +17,7 @@ export function useLeaveModalFor() {
     const tabs = root?.routes.find((route) => route.name === '(tabs)')?.state;
     const tab = tabs?.routes[tabs.index ?? 0]?.name ?? '(dashboard)';
     navigation.dispatch({ type: 'POP_TO_TOP', target: root?.key });
-    router.push(`/(tabs)/${tab}${path}` as Href, { withAnchor: true });
+    router.push(`/(tabs)/${tab}${path}` as Href);
   };
 }
 

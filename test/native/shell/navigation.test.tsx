@@ -109,14 +109,17 @@ test.each([
   expect(['/', '/issues', '/pulls', '/inbox', '/settings']).toContain(app.getPathname());
 });
 
-test('a modal hands over to an item in the tab beneath it', async () => {
-  const app = await launch('/issues');
-  act(() => router.push('/new-issue'));
+test.each([
+  ['/issues', '/issues'],
+  ['/new-issue', '/'],
+])('from %s, a modal hands over to an item in the tab beneath it', async (start, root) => {
+  const app = await launch(start);
+  act(() => router.navigate('/new-issue'));
   press('Create');
-  expect(app.getPathname()).toBe(ITEM);
+  expect(app.getPathnameWithParams()).toBe(ITEM);
   expect(screen.getAllByLabelText('Main sections', { includeHiddenElements: true })).toHaveLength(1);
   press('Back');
-  expect(app.getPathname()).toBe('/issues');
+  expect(app.getPathname()).toBe(root);
 });
 
 test('other tabs mount while idle, out of reach of a screen reader', async () => {

@@ -17,9 +17,11 @@ body {
   margin: 0;
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
-    -apple-system,
+    1rem/1.5 -apple-system,
+    Inter,
     Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
   overflow-wrap: break-word;
 }
