@@ -46,3 +46,86 @@ test('version 1 opens whole', async () => {
   expect(await require('@/stores/secrets').readSecrets('server-1')).toEqual(secrets);
   expect([readDraft(key), readAttempt(key)]).toEqual(['Half a thought', attempt]);
 });
+
+test('version 1 of the poll state, filters and reading marks opens whole', () => {
+  const poll = {
+    inbox: { since: 1799222400, seen: { 7: { updatedAt: 1799222400, commentId: 31 } } },
+    feed: { since: 1799222300, lastId: 90, head: '90:412' },
+    ownMarks: { 8: { updatedAt: null, commentId: 0, status: 'open' } },
+    lastCheckedAt: 1799222500000,
+    failure: { at: 1799223400000, kind: 'offline', detail: '' },
+    toldOfRejectedToken: false,
+    permissionPrompt: 'answered',
+  };
+  resetPhone();
+  phone.storage.set(
+    'settings',
+    stored({
+      poll: { version: 1, state: poll },
+      diffView: { version: 1, state: { wrap: false } },
+      readMarks: { version: 1, state: { marks: [[12, { newest: 40, reached: 31 }]] } },
+      itemFilters: {
+        version: 1,
+        state: { issue: { state: 'closed', assigned: true, repo: 'alice/garden' } },
+      },
+    }),
+  );
+  restartApp();
+
+  expect(require('@/stores/pollState').pollStore.getState()).toEqual(poll);
+  expect(require('@/stores/diffView').diffViewStore.getState()).toEqual({ wrap: false });
+  expect(require('@/stores/readMarks').readMark(12)).toEqual({ newest: 40, reached: 31 });
+  expect(require('@/features/triage/choices').chosenRepo('issue')).toBe('alice/garden');
+});
+
+const repo = 'Alice/Garden';
+const lineComment = { path: 'a.py', side: 'new', line: 3, code: ['+x = 1'], commit: 'c0ffee', body: 'Why?' };
+
+test.each([
+  [
+    'comment-edit:12',
+    () => require('@/domain/comment').editDraftKey({ id: 12 }),
+    { commentId: 4, base: 'Helo', text: 'Hello' },
+  ],
+  [
+    'newIssue',
+    () => require('@/domain/issueDraft').NEW_ISSUE_KEY,
+    { repo, title: 'Leak', body: 'Here', assignees: [server.user], labels: [] },
+  ],
+  [
+    'review:alice/garden#3',
+    () => require('@/domain/reviewDraft').reviewDraftKey({ repo, number: 3 }),
+    {
+      verdict: 'requestChanges',
+      summary: 'Close',
+      comments: [lineComment],
+      typing: null,
+      revision: { head: 'c0ffee', mergeBase: 'ba5e' },
+    },
+  ],
+  [
+    'file:alice/garden:main:docs/a b.md',
+    () => require('@/domain/fileDraft').fileDraftKey({ repo, ref: 'main', path: 'docs/a b.md' }),
+    { text: 'New', sha: 'b10b', message: 'Reword', setAside: ['Older'] },
+  ],
+  [
+    'new-wiki-page:alice/garden',
+    () => require('@/domain/wiki').wikiDraftKey(repo),
+    { title: 'Beds', text: 'Four' },
+  ],
+  [
+    'new-project:alice/garden',
+    () => require('@/domain/project').projectDraftKey(repo),
+    { title: 'Spring', description: '' },
+  ],
+  [
+    'new-repository',
+    () => require('@/domain/repository').NEW_REPOSITORY_DRAFT_KEY,
+    { name: 'notes', description: '', private: true, withReadme: true },
+  ],
+])('the version 1 draft %s is found again', (storedKey, keyNow, value) => {
+  resetPhone();
+  phone.storage.set('drafts', stored({ [encodeURIComponent(storedKey)]: { version: 1, value } }));
+  restartApp();
+  expect(require('@/stores/drafts').readDraft(keyNow())).toEqual(value);
+});
