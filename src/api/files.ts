@@ -86,6 +86,12 @@ interface StoredChange {
 // Gitea says either with a 422, which it also uses for a bad path. Forgejo has 409 for the first.
 const staleWords = /^(sha does not match|repository file already exists)/;
 
+const isMissing = (repo: string, path: string, ref?: string) =>
+  forge.repoGetContents(...splitRepo(repo), path, { ref }).then(
+    () => false,
+    (error: unknown) => isFailure(error, 'notFound'),
+  );
+
 /** Fails with `conflict` unless the branch holds just the version that the change expects. */
 export async function commitFile({
   repo,
@@ -103,7 +109,10 @@ export async function commitFile({
     return { id: data?.commit?.sha ?? '', sha: data?.content?.sha ?? '' };
   } catch (error) {
     const isStale = isFailure(error, 'refused') && staleWords.test(error.detail);
-    throw isStale || (sha && isFailure(error, 'notFound')) ? new ForgeError('conflict') : error;
+    // For a file that has gone meanwhile, Gitea says 404 and Forgejo 500.
+    const isGone =
+      isFailure(error, 'notFound') || (isFailure(error, 'server') && (await isMissing(repo, path, branch)));
+    throw isStale || (sha && isGone) ? new ForgeError('conflict') : error;
   }
 }
 

@@ -4,6 +4,7 @@ import type { Page, PageRequest } from '@/domain/paging';
 import { encodePath, splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
+import { isForgejo, requireEveryWord } from './forgejo';
 import * as forge from './generated/forge';
 import { toItem, toPage, toRows } from './mappers';
 import { request } from './request';
@@ -41,8 +42,12 @@ export async function searchItems(
   page: PageRequest,
   options?: CallOptions,
 ): Promise<Page<Item>> {
-  const found = toPage(await requestItems(search, myLogin, page, options), toItem);
-  const { label } = search;
+  const { label, text } = search;
+  const read = async (words?: string) =>
+    toPage(await requestItems({ ...search, text: words }, myLogin, page, options), toItem);
+  const strict = text && isForgejo() && /\s|^-/.test(text) ? await read(requireEveryWord(text)) : null;
+  // Forgejo's database indexer takes the marks for text, and finds nothing.
+  const found = strict?.total ? strict : await read(text);
   // The forge drops a label name that it does not know, and then lists everything.
   const ignoredLabel = label && !found.rows.every((item) => hasLabel(item, label));
   return ignoredLabel ? { rows: [], total: 0, received: 0 } : found;
@@ -70,7 +75,9 @@ export async function addLabels(item: ItemRef, ids: number[]): Promise<void> {
 }
 
 export async function removeLabel(item: ItemRef, id: number): Promise<void> {
-  await forge.issueRemoveLabel(...splitRepo(item.repo), item.number, id, repeatable);
+  // Forgejo tries the segment as a label's name first, and labels named "3" are common where "003" is not.
+  const url = `/repos/${encodePath(item.repo)}/issues/${item.number}/labels/${isForgejo() ? '00' : ''}${id}`;
+  await request({ url, method: 'DELETE' }, repeatable);
 }
 
 export interface IssueFields {

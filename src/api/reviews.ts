@@ -7,6 +7,7 @@ import type { DraftComment } from '@/domain/reviewDraft';
 import { splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
+import { isForgejo, lastLineOf } from './forgejo';
 import * as forge from './generated/forge';
 import { toPage, toPerson, toRows } from './mappers';
 
@@ -42,6 +43,14 @@ export async function fetchReviews(item: ItemRef, userId: number, options?: Call
   return reviews.filter(({ state, author }) => state !== 'pending' || author.id === userId);
 }
 
+function placeOf({ position, original_position = 0, diff_hunk = '' }: forge.PullReviewComment) {
+  const side = position ? 'new' : 'old';
+  return {
+    side,
+    line: (isForgejo() && lastLineOf(diff_hunk, side)) || position || original_position,
+  } as const;
+}
+
 export async function fetchLineComments(
   item: ItemRef,
   review: Review,
@@ -60,8 +69,7 @@ export async function fetchLineComments(
     author: toPerson(comment.user),
     body: comment.body ?? '',
     path: comment.path ?? '',
-    side: comment.position ? 'new' : 'old',
-    line: comment.position || (comment.original_position ?? 0),
+    ...placeOf(comment),
     code: trimCode((comment.diff_hunk ?? '').split('\n').filter((line) => /^[-+ ]/.test(line))),
     commit: review.commit,
     pending: review.state === 'pending',

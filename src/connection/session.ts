@@ -2,6 +2,7 @@ import { fetchUser } from '@/api/account';
 import { AddressChooser } from '@/api/addressChooser';
 import type { Call, CallOptions, Client } from '@/api/call';
 import { createClient, createDirectClient } from '@/api/client';
+import { setVersionSource } from '@/api/forgejo';
 import { setSignedInClient } from '@/api/request';
 import { ForgeError, isFailure } from '@/domain/failure';
 import { accessAfterRefusal } from '@/domain/scopes';
@@ -112,6 +113,8 @@ function learnFrom(error: unknown): void {
   if (isFailure(error, 'scope'))
     updateServer(({ access }) => ({ access: accessAfterRefusal(access, error.detail) }));
 }
+
+setVersionSource(() => serverStore.getState().server?.serverVersion ?? '');
 
 setSignedInClient(async <Data>(call: Call, options?: CallOptions) => {
   const { id } = currentServer();

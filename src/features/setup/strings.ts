@@ -65,7 +65,8 @@ export const t = defineStrings('setup', {
   'token.characters': 'A token has only plain letters and digits',
   'token.tooLong': 'A token has at most {{limit}} characters',
   scopesTitle: 'Scopes to tick',
-  scopesFooter: 'With Read alone you can browse, but not comment or edit.',
+  scopesFooter:
+    'Give it access to all repositories. With Read alone you can browse, but not comment or edit.',
   scopesToWrite: 'user, repository, issue, notification',
   scopesToRead: 'organization',
   tickReadWrite: 'Read and Write',
