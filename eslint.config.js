@@ -33,10 +33,12 @@ const heavyImports = [
   },
   { name: '@expo-google-fonts/inter', message: 'Import one weight.' },
 ];
-const reactImports = ['react', '@tamagui/core', 'expo-router', '@tanstack/react-query', 'zustand'].map((name) => ({
-  name,
-  message: 'This layer runs with no screen mounted.',
-}));
+const reactImports = ['react', '@tamagui/core', 'expo-router', '@tanstack/react-query', 'zustand'].map(
+  (name) => ({
+    name,
+    message: 'This layer runs with no screen mounted.',
+  }),
+);
 const missingOnHermes = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },

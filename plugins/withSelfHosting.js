@@ -6,6 +6,7 @@ const {
   withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
+  withMainApplication,
   withPlugins,
 } = require('expo/config-plugins');
 
@@ -46,27 +47,49 @@ const withoutPush = (config) =>
     return mod;
   });
 
-const launchEnd = 'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
-const excludeStorage = `var storage = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+/** Puts code before a landmark in a generated file, once. */
+const withCode = (withFile, landmark, code) => (config) =>
+  withFile(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(landmark))
+      throw new Error(`"${landmark}" is gone: update plugins/withSelfHosting.js.`);
+    if (!contents.includes(code))
+      mod.modResults.contents = contents.replace(landmark, `${code}\n    ${landmark}`);
+    return mod;
+  });
+
+// iOS would copy Documents/mmkv to iCloud, and keep requests, headers included, in its HTTP cache.
+const withPrivateStorage = withCode(
+  withAppDelegate,
+  'let delegate = ReactNativeDelegate()',
+  `URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0, directory: nil)
+    var storage = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
       .appendingPathComponent("mmkv")
     try? FileManager.default.createDirectory(at: storage, withIntermediateDirectories: true)
     var storageValues = URLResourceValues()
     storageValues.isExcludedFromBackup = true
-    try? storage.setResourceValues(storageValues)
+    try? storage.setResourceValues(storageValues)`,
+);
 
-    `;
-
-// MMKV keeps saved issues and drafts in Documents/mmkv, which iOS would copy to iCloud.
-const withoutCloudBackup = (config) =>
-  withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (!contents.includes(launchEnd))
-      throw new Error('AppDelegate has changed: update plugins/withSelfHosting.js.');
-    if (!contents.includes(excludeStorage))
-      mod.modResults.contents = contents.replace(launchEnd, excludeStorage + launchEnd);
-    return mod;
-  });
+// With the usual five calls to a host, a probe would queue behind the slow calls that it is to vouch for.
+// Without a connect timeout, a dead IPv6 route never gives way to IPv4. This client also has no disk cache.
+const withHttpClient = withCode(
+  withMainApplication,
+  'loadReactNative(this)',
+  `com.facebook.react.modules.network.OkHttpClientProvider.setOkHttpClientFactory {
+      com.facebook.react.modules.network.OkHttpClientProvider.createClientBuilder()
+        .dispatcher(okhttp3.Dispatcher().apply { maxRequestsPerHost = 32 })
+        .connectTimeout(3, java.util.concurrent.TimeUnit.SECONDS)
+        .build()
+    }`,
+);
 
 /** List this first in app.json: the first plugin's changes are applied last, so they win. */
 module.exports = (config) =>
-  withPlugins(config, [withNetworkSecurityFile, withNetworkSecurityLink, withoutPush, withoutCloudBackup]);
+  withPlugins(config, [
+    withNetworkSecurityFile,
+    withNetworkSecurityLink,
+    withoutPush,
+    withPrivateStorage,
+    withHttpClient,
+  ]);

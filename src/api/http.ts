@@ -21,18 +21,12 @@ async function readBytes(response: DeviceResponse, maxBytes: number, { onProgres
   const reader = response.body?.getReader();
   let size = 0;
   while (reader) {
-    if (Math.max(size, declared) > maxBytes) {
-      reader.cancel().catch(() => undefined);
-      throw new ForgeError('tooLarge');
-    }
+    if (Math.max(size, declared) > maxBytes) throw new ForgeError('tooLarge');
     const { done, value } = await reader.read();
     if (done) break;
     chunks.push(value);
     onProgress?.(value.length);
-    await onChunk?.(value, size).catch((error: unknown) => {
-      reader.cancel().catch(() => undefined);
-      throw error;
-    });
+    await onChunk?.(value, size);
     size += value.length;
   }
   const bytes = new Uint8Array(size);
@@ -54,9 +48,12 @@ async function readReply(url: string, init: DeviceRequest & BodyReading) {
 // axios measures a download through a streaming Response, which a phone lacks, so this does it.
 const measuredFetch = (url: string, init: DeviceRequest & BodyReading) =>
   new Promise((resolve, reject) => {
-    // On a phone, aborting does not end a body that is being read as text.
-    init.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
-    readReply(url, init).then(resolve, reject);
+    // On a phone only aborting stops a download, and it does not end a body that is being read as text.
+    const download = new AbortController();
+    const fail = (error: unknown) => (reject(error), download.abort());
+    init.signal?.addEventListener('abort', () => fail(new Error('Aborted')));
+    if (init.signal?.aborted) return fail(new Error('Aborted'));
+    readReply(url, { ...init, signal: download.signal }).then(resolve, fail);
   });
 
 /** Redirects are off because following one drops the token, or turns a write into a read. */

@@ -10,6 +10,7 @@ export type ProbeCause =
   | 'refused'
   | 'unknownHost'
   | 'certificate'
+  | 'noNetwork'
   | 'noConnection'
   | 'gateway'
   | 'signInProxy'
@@ -31,6 +32,7 @@ export const probeHeaders = ({ url, headers }: ProbeTarget) => (url.startsWith('
 const causePatterns: [ProbeCause, RegExp][] = [
   ['certificate', /certificate|trust anchor|CertPath|not verified/i],
   ['unknownHost', /unable to resolve host|hostname could not be found|ENOTFOUND|EAI_AGAIN/i],
+  ['noNetwork', /appears to be offline/i],
   ['noAnswer', /timeout|timed out/i],
   ['refused', /ECONNREFUSED|failed to connect|could not connect/i],
 ];
@@ -64,13 +66,15 @@ function judge(reply: RawReply, url: string): ProbeResult {
 
 /** Asks an address, without the token, whether it is a forge. */
 export async function probe(target: ProbeTarget): Promise<ProbeResult> {
+  // Not axios' own timeout, whose reason a phone's AbortController drops.
+  const signal = AbortSignal.timeout(timings.silence);
   try {
     const reply: RawReply = await http.get(target.url + VERSION_PATH, {
       headers: probeHeaders(target),
-      timeout: timings.silence,
+      signal,
     });
     return judge(reply, target.url);
   } catch (error) {
-    return { ok: false, cause: causeOfError(error) };
+    return { ok: false, cause: signal.aborted ? 'noAnswer' : causeOfError(error) };
   }
 }

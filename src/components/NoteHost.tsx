@@ -16,7 +16,11 @@ export function NoteHost() {
   const inset = useSafeAreaInsets().bottom;
   return (
     <Toast>
-      <View aria-live="polite" style={[styles.host, { bottom: (tabBar || inset) + footer + space.md }]}>
+      <View
+        collapsable={false}
+        aria-live="polite"
+        style={[styles.host, { bottom: (tabBar || inset) + footer + space.md }]}
+      >
         <Toast.List renderItem={(item) => <NoteCard note={item.toast} onClose={item.handleClose} />} />
       </View>
     </Toast>

@@ -32,6 +32,7 @@ export function Notice({ tone = 'info', title, detail, icon, action }: Props) {
     <View
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
+      collapsable={false}
       style={[styles.notice, { backgroundColor }]}
     >
       <View style={styles.message}>

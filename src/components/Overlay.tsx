@@ -30,7 +30,7 @@ export function Overlay({ name, place, onClose, children }: Props) {
   };
 
   const content = (
-    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+    <View style={StyleSheet.absoluteFill} collapsable={false} onAccessibilityEscape={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity: entry }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View style={[styles.fill, styles[place], { paddingTop: top + space.xl }, rise]}>

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { defineStyles, typeScale, type Ink, type TextVariant } from '@/styles';
 
 interface Props extends TextProps {
@@ -19,6 +19,9 @@ export function Text({ variant = 'body', ink = 'text', centered, style, ...rest 
   return (
     <NativeText
       {...rest}
+      // A phone's Text does not translate this one ARIA prop.
+      {...(rest['aria-live'] === 'polite' &&
+        Platform.OS === 'android' && { accessibilityLiveRegion: 'polite' })}
       style={[styles.base, variants[variant], centered && styles.centered, inks[ink], style]}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { space } from '@/styles';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -25,8 +25,11 @@ export function ScrollBody({ onRefresh, tight, children }: ScrollBodyProps) {
 
 /** Scrolls the focused field, and the button after it, clear of the keyboard. */
 export function FormBody({ children }: { children: ReactNode }) {
+  // The whole app already ends above the keyboard, so no more room is needed below the form.
+  const roomMade = useKeyboardState((keyboard) => keyboard.height);
   return (
     <KeyboardAwareScrollView
+      extraKeyboardSpace={-roomMade}
       bottomOffset={96}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -37,7 +37,7 @@ export function EmptyState({ title, detail, icon = Inbox, hue = 'draft', action 
       <View style={[styles.disc, { backgroundColor }]}>
         <Icon glyph={icon} size={28} ink={hue} />
       </View>
-      <View aria-live="polite" style={styles.words}>
+      <View collapsable={false} aria-live="polite" style={styles.words}>
         <Text variant="header" centered>
           {title}
         </Text>

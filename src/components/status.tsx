@@ -32,7 +32,7 @@ export const statusName = (status: ItemStatus) => t(status);
 /** Sized to line up with a card's title. */
 export function StatusIcon(props: Props) {
   return (
-    <View role="img" aria-label={statusName(props.status)} style={styles.icon}>
+    <View collapsable={false} role="img" aria-label={statusName(props.status)} style={styles.icon}>
       <Icon glyph={glyphOf(props)} ink={props.status} />
     </View>
   );

@@ -10,7 +10,7 @@ export type Finding =
   /** `url` is the best guess, for a user who keeps the address although it did not answer. */
   | { ok: false; url: string; cause: SearchCause; location?: string };
 
-const SILENT_CAUSES: SearchCause[] = ['noAnswer', 'refused', 'unknownHost', 'noConnection'];
+const SILENT_CAUSES: SearchCause[] = ['noAnswer', 'refused', 'unknownHost', 'noNetwork', 'noConnection'];
 
 /** Nothing at all answered, so the address may just be out of reach from here. */
 export const isSilence = (cause: SearchCause) => SILENT_CAUSES.includes(cause);

@@ -10,10 +10,14 @@ export interface DeviceRequest {
   redirect: 'manual';
 }
 
-/** One HTTP exchange with no cookies. A redirect comes back as it is. */
+/** One HTTP exchange with no cookies and no disk cache. A redirect comes back as it is. */
 export async function deviceFetch(url: string, request: DeviceRequest): Promise<DeviceResponse> {
   try {
-    return await fetch(url, { ...request, credentials: 'omit' });
+    return await fetch(url, {
+      ...request,
+      headers: { ...request.headers, 'Cache-Control': 'no-store' },
+      credentials: 'omit',
+    });
   } catch (error) {
     // The forge answers "mark as read" with a 205 that has a body, which Android's client rejects.
     if (String(error).includes('HTTP 205 had non-zero Content-Length')) {

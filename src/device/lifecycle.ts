@@ -1,10 +1,19 @@
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { addNetworkStateListener, getIpAddressAsync } from 'expo-network';
+import { AppState, Platform } from 'react-native';
 
 type Unsubscribe = () => void;
 
 export function onNetworkChange(listener: () => void): Unsubscribe {
-  const subscription = addNetworkStateListener(listener);
+  let last: string | undefined;
+  const subscription = addNetworkStateListener(async (state) => {
+    // Android also reports each change in signal strength.
+    if (Platform.OS === 'android') {
+      const network = JSON.stringify([state, await getIpAddressAsync().catch(() => null)]);
+      if (network === last) return;
+      last = network;
+    }
+    listener();
+  });
   return () => subscription.remove();
 }
 

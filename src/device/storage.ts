@@ -1,5 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 
+const PAGE_BYTES = 16_384;
+
 export interface KeyValueStorage {
   get(key: string): string | undefined;
   set(key: string, value: string): void;
@@ -16,6 +18,11 @@ export function openStorage(id: string): KeyValueStorage {
     set: (key, value) => mmkv.set(encodeURIComponent(key), value),
     remove: (key) => void mmkv.remove(encodeURIComponent(key)),
     keys: () => mmkv.getAllKeys().map(decodeURIComponent),
-    clear: () => mmkv.clearAll(),
+    clear() {
+      // Clearing keeps the file's first page as it was, so that page is written over.
+      mmkv.clearAll();
+      mmkv.set('filler', ' '.repeat(PAGE_BYTES));
+      mmkv.clearAll();
+    },
   };
 }

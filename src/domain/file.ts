@@ -89,7 +89,9 @@ export function contentFromBytes(
     const isPointer = /^version https:\/\/git-lfs\.github\.com\/spec\/v1\n(.*\n)*?oid sha256:/.test(text);
     return isPointer && bytes.length < MAX_POINTER_BYTES ? { type: 'lfs' } : { type: 'text', text };
   } catch {
-    return unreadable(binaryName.test(name) ? { type: 'binary' } : { type: 'notUtf8', text: decode(bytes, false) });
+    return unreadable(
+      binaryName.test(name) ? { type: 'binary' } : { type: 'notUtf8', text: decode(bytes, false) },
+    );
   }
 }
 

@@ -7,6 +7,8 @@ const causes = {
   unknownHost: 'No host has this name. Check the spelling, and whether it needs your VPN.',
   certificate:
     "This device does not trust the server's certificate. Install its certificate authority first.",
+  noNetwork:
+    'There is no network, or Local Network is off for this app in Settings. Allow it, then try again.',
   noConnection: 'The connection failed. Check the address and port, your network and your VPN.',
   gateway: 'A proxy answered, but the forge behind it did not.',
   signInProxy: 'A sign-in proxy is in the way. Over https, add the extra header that it asks for.',

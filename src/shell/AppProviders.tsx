@@ -10,6 +10,7 @@ import { NoteHost } from '@/components/NoteHost';
 import { queryClient } from '@/queries/client';
 import { fontFiles } from '@/styles/typography';
 import { ThemeRoot } from './ThemeRoot';
+import { useWasOpened } from './useWasOpened';
 
 void preventAutoHideAsync();
 
@@ -17,7 +18,8 @@ void preventAutoHideAsync();
 export function AppProviders({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A phone does not redraw text when a font arrives, and reads the bundled files in a moment.
-  const ready = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  const hasFonts = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+  const ready = useWasOpened() && hasFonts;
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

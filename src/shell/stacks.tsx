@@ -15,6 +15,8 @@ function HiddenWhenCovered({ children }: { children: ReactNode }) {
 // The browser's stack takes a covered screen out of the layout unless the one above is "transparent".
 const screenOptions: NativeStackNavigationOptions = {
   headerShown: false,
+  // From anywhere but the edge, a swipe belongs to the row under it.
+  fullScreenGestureEnabled: false,
   presentation: inBrowser ? 'transparentModal' : 'card',
 };
 const stackProps = {
@@ -36,7 +38,8 @@ export function RootStack() {
       </Stack.Protected>
       <Stack.Protected guard={!signedIn}>
         <Stack.Screen name="welcome" />
-        <Stack.Screen name="setup" />
+        {/* A swipe would leave all three steps at once, and what was typed in them. */}
+        <Stack.Screen name="setup" options={{ gestureEnabled: false }} />
       </Stack.Protected>
     </Stack>
   );

@@ -5,7 +5,11 @@ import { openStorage } from '@/device/storage';
 
 import { onAccountEnd } from './accountEnd';
 
-const storage = openStorage('settings');
+// Apart, because only clearing a whole storage takes its bytes off the disk.
+const accountStorage = openStorage('account');
+const deviceStorage = openStorage('preferences');
+
+onAccountEnd(accountStorage.clear);
 
 interface SavedStoreOptions<State> {
   name: string;
@@ -15,11 +19,14 @@ interface SavedStoreOptions<State> {
   migrate?: (saved: unknown, version: number) => State;
   /** Most state belongs to the account and goes with it. */
   outlivesAccount?: boolean;
+  /** Its owner replaces it when the account ends, so it is not reset in between. */
+  replacedByOwner?: boolean;
 }
 
 /** A store that is saved on each change and read synchronously, so it works with no screen mounted. */
 export function createSavedStore<State extends object>(options: SavedStoreOptions<State>): StoreApi<State> {
-  const { name, version, initial, migrate, outlivesAccount } = options;
+  const { name, version, initial, migrate, outlivesAccount, replacedByOwner } = options;
+  const storage = outlivesAccount ? deviceStorage : accountStorage;
   const store = createStore<State>()(
     persist(() => initial, {
       name,
@@ -32,7 +39,7 @@ export function createSavedStore<State extends object>(options: SavedStoreOption
       })),
     }),
   );
-  if (!outlivesAccount) {
+  if (!outlivesAccount && !replacedByOwner) {
     onAccountEnd(() => {
       store.setState(initial, true);
       storage.remove(name);

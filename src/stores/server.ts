@@ -8,7 +8,7 @@ export const serverStore = createSavedStore<{ server: Server | null }>({
   version: 1,
   initial: { server: null },
   // Signing out clears it, but changing to another account replaces it without a moment signed out.
-  outlivesAccount: true,
+  replacedByOwner: true,
 });
 
 export function currentServer(): Server {

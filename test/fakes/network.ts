@@ -9,4 +9,5 @@ export const NetworkStateType = {
 };
 
 export const getNetworkStateAsync = async () => phone.network;
+export const getIpAddressAsync = async () => phone.ipAddress;
 export const addNetworkStateListener = (listener: () => void) => subscribe('network', listener);

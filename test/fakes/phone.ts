@@ -14,6 +14,7 @@ const newPhone = () => ({
   /** MMKV contents, by instance id. */
   storage: new Map<string, Map<string, unknown>>(),
   network: { type: 'WIFI', isConnected: true, isInternetReachable: true },
+  ipAddress: '192.0.2.7',
   permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
   /** What the user answers when asked to allow notifications. */
   permissionAnswer: 'granted' as 'granted' | 'denied',

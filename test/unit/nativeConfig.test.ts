@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 const root = join(__dirname, '../..');
+const packageFolder = require('../../app.json').expo.android.package.replaceAll('.', '/');
 let folder: string;
 let iosApp: string;
 
@@ -51,6 +52,12 @@ describe('Android', () => {
     expect(manifest()).toContain('"expo.modules.updates.ENABLED" android:value="false"');
   });
 
+  test('gives HTTP a client of its own before React Native starts', () => {
+    expect(read(`android/app/src/main/java/${packageFolder}/MainApplication.kt`)).toMatch(
+      /setOkHttpClientFactory[^]*maxRequestsPerHost = 32[^]*loadReactNative\(this\)/,
+    );
+  });
+
   test('rotates', () => {
     expect(manifest()).toContain('android:screenOrientation="unspecified"');
   });
@@ -72,8 +79,10 @@ describe('iOS', () => {
     expect(read(`ios/${iosApp}/${iosApp}.entitlements`)).not.toContain('aps-environment');
   });
 
-  test('keeps its data out of backups', () => {
-    expect(read(`ios/${iosApp}/AppDelegate.swift`)).toContain('isExcludedFromBackup = true');
+  test('keeps its data out of backups and the HTTP cache', () => {
+    expect(read(`ios/${iosApp}/AppDelegate.swift`)).toMatch(
+      /diskCapacity: 0[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    );
   });
 
   test('runs on tablets, and rotates', () => {

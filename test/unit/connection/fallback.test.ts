@@ -33,6 +33,23 @@ test('an address is probed without the token before it gets the token', async ()
   ]);
 });
 
+test('no request may be kept in a system HTTP cache', async () => {
+  await read();
+  expect(home.requests.map(({ headers }) => headers['cache-control'])).toEqual(['no-store', 'no-store']);
+});
+
+test('on Android a change of signal is no change of network, but a new IP address is', async () => {
+  require('react-native').Platform.OS = 'android';
+  const listener = jest.fn();
+  require('@/device/lifecycle').onNetworkChange(listener);
+  for (const ipAddress of ['192.0.2.7', '192.0.2.7', '192.0.2.7', '192.0.2.8']) {
+    phone.ipAddress = ipAddress;
+    setNetwork({});
+    await new Promise(setImmediate);
+  }
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('a probe carries extra headers over https only', () => {
   const headers = { 'X-Gate': 'secret' };
   expect(probeHeaders({ url: 'https://git.example', headers })).toEqual(headers);

@@ -79,6 +79,7 @@ test.each([
   ['A server with the specified hostname could not be found.', 'unknownHost'],
   ['java.net.ConnectException: Failed to connect to nas/192.0.2.1:3000', 'refused'],
   ['Could not connect to the server.', 'refused'],
+  ['The Internet connection appears to be offline.', 'noNetwork'],
   ['timeout of 5000ms exceeded', 'noAnswer'],
   ['Failed to fetch', 'noConnection'],
 ])('the platform error %j', (message, cause) => {

@@ -158,7 +158,7 @@ test('signing out during a run posts nothing and leaves no state', async () => {
     { path: '/notifications' },
   );
   expect(await world.gateway.trigger()).toEqual([]);
-  expect(phone.storage.get('settings')!.has('poll')).toBe(false);
+  expect(phone.storage.get('account')!.has('poll')).toBe(false);
 });
 
 test('opens the poll state as version 1 stored it', async () => {
@@ -172,6 +172,6 @@ test('opens the poll state as version 1 stored it', async () => {
     toldOfRejectedToken: false,
     permissionPrompt: 'answered',
   };
-  phone.storage.get('settings')!.set('poll', JSON.stringify({ state, version: 1 }));
+  phone.storage.get('account')!.set('poll', JSON.stringify({ state, version: 1 }));
   expect(relaunch().pollStore.getState()).toEqual(state);
 });

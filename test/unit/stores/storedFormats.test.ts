@@ -29,10 +29,8 @@ const stored = (records) =>
 
 test('version 1 opens whole', async () => {
   resetPhone();
-  phone.storage.set(
-    'settings',
-    stored({ server: { version: 1, state: { server } }, preferences: { version: 1, state: preferences } }),
-  );
+  phone.storage.set('account', stored({ server: { version: 1, state: { server } } }));
+  phone.storage.set('preferences', stored({ preferences: { version: 1, state: preferences } }));
   phone.storage.set('drafts', stored({ 'comment%3A12': { version: 1, value: 'Half a thought', attempt } }));
   phone.keychain.set('forge-secrets', {
     value: JSON.stringify({ version: 1, serverId: 'server-1', ...secrets }),
@@ -58,11 +56,11 @@ test('version 1 of the poll state, filters and reading marks opens whole', () =>
     permissionPrompt: 'answered',
   };
   resetPhone();
+  phone.storage.set('preferences', stored({ diffView: { version: 1, state: { wrap: false } } }));
   phone.storage.set(
-    'settings',
+    'account',
     stored({
       poll: { version: 1, state: poll },
-      diffView: { version: 1, state: { wrap: false } },
       readMarks: { version: 1, state: { marks: [[12, { newest: 40, reached: 31 }]] } },
       itemFilters: {
         version: 1,

@@ -119,7 +119,12 @@ function ItemCard(props: Props) {
             )}
           </Text>
           {commentsCount > 0 && (
-            <View role="img" aria-label={t('comments', { count: commentsCount })} style={styles.count}>
+            <View
+              collapsable={false}
+              role="img"
+              aria-label={t('comments', { count: commentsCount })}
+              style={styles.count}
+            >
               <Icon glyph={MessageSquare} size={14} ink="muted" />
               <Text variant="caption" ink="muted">
                 {commentsCount}
