@@ -20,7 +20,6 @@ const uncompiled = [
   'expo',
   '@expo',
   'standard-navigation',
-  'tamagui',
   '@tamagui',
   'lucide-react-native',
   '@shopify/flash-list',
