@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control + 2,
   },
-  caption: { fontSize: 12 },
+  caption: { fontSize: 12, paddingHorizontal: 3 },
 });

@@ -81,7 +81,13 @@ const useStyles = defineStyles((palette) => ({
   strip: { flexDirection: 'row' },
   clear: { marginHorizontal: space.gutter },
   chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.gutter },
-  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: 280,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   pill: {
     minHeight: 32,
     flexDirection: 'row',

@@ -12,7 +12,7 @@ import type { IconAction } from './IconButton';
 import { LinkBars } from './LinkBars';
 import { goBack } from './navigation';
 import { useBottomBars } from './notes';
-import { PlacementContext, readingColumn } from './placement';
+import { LeaveContext, PlacementContext, readingColumn } from './placement';
 import { ScreenHeader } from './ScreenHeader';
 import { t } from './strings';
 
@@ -38,7 +38,8 @@ interface Props {
 }
 
 export function Screen(props: Props) {
-  const { title, subtitle, root, actions = [], onLeave = goBack, onRefresh, showsItem, fullWidth } = props;
+  const back = use(LeaveContext) ?? goBack;
+  const { title, subtitle, root, actions = [], onLeave = back, onRefresh, showsItem, fullWidth } = props;
   const styles = useStyles();
   const placement = use(PlacementContext);
   const insets = useSafeAreaInsets();

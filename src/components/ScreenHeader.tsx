@@ -13,6 +13,7 @@ interface Props {
 
 // Titles grow less than body text, as in the platforms' own bars, to leave room for the buttons.
 const TITLE_SCALE = 1.4;
+const LARGE_TITLE_SCALE = 1.2;
 
 export function ScreenHeader({ title, subtitle, large, leading, actions }: Props) {
   // Equal sides centre the title. A long title takes its room from the emptier side.
@@ -27,7 +28,7 @@ export function ScreenHeader({ title, subtitle, large, leading, actions }: Props
             variant={large ? 'display' : subtitle ? 'title' : 'header'}
             centered={!large}
             numberOfLines={1}
-            maxFontSizeMultiplier={TITLE_SCALE}
+            maxFontSizeMultiplier={large ? LARGE_TITLE_SCALE : TITLE_SCALE}
           >
             {title}
           </Text>
@@ -38,6 +39,7 @@ export function ScreenHeader({ title, subtitle, large, leading, actions }: Props
             ink="muted"
             centered={!large}
             numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={TITLE_SCALE}
           >
             {subtitle}

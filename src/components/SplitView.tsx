@@ -1,18 +1,51 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { defineStyles } from '@/styles';
-import { PlacementContext, useIsWide } from './placement';
+import { LeaveContext, outOfSight, PlacementContext, useIsWide } from './placement';
 
-/** On a wide window, puts the detail beside the list. The list keeps its place when the width changes. */
-export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }) {
+interface Props {
+  list: ReactNode;
+  /** What was opened from the list, if anything. */
+  detail: ReactNode;
+  /** Fills a wide window's pane until something is opened. */
+  hint: ReactNode;
+  onCloseDetail: () => void;
+}
+
+function useHardwareBack(onBack: (() => void) | null) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
+}
+
+/**
+ * On a wide window, puts the detail beside the list. If the window narrows, the detail covers the list
+ * until Back. Both stay mounted, and so keep their place.
+ */
+export function SplitView({ list, detail, hint, onCloseDetail }: Props) {
   const styles = useStyles();
   const wide = useIsWide();
+  const covered = !wide && Boolean(detail);
+  const leave = covered ? onCloseDetail : null;
+  useHardwareBack(leave);
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.list : styles.fill}>{list}</View>
-      {wide && (
-        <View style={styles.fill}>
-          <PlacementContext value="pane">{detail}</PlacementContext>
+      <View aria-hidden={covered} style={[wide ? styles.list : styles.fill, covered && outOfSight]}>
+        {list}
+      </View>
+      {(wide || covered) && (
+        <View style={covered ? StyleSheet.absoluteFill : styles.fill}>
+          <PlacementContext value={covered ? 'tab' : 'pane'}>
+            <LeaveContext value={leave}>{detail ?? hint}</LeaveContext>
+          </PlacementContext>
         </View>
       )}
     </View>

@@ -1,10 +1,10 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import { browserText } from '@/locales/browser';
 import { openOnForge } from '@/queries/useAddress';
-import { t } from './strings';
 
 /** "Open in browser" for one of the forge's pages, as a header action or a button. */
 export const openInBrowserAction = (path: string) => ({
   icon: ExternalLink,
-  label: t('openInBrowser'),
+  label: browserText('open'),
   onPress: () => openOnForge(path),
 });

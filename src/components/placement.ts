@@ -5,6 +5,9 @@ import { size } from '@/styles';
 /** Where a screen is mounted, which decides its leading button and who keeps clear of the home bar. */
 export const PlacementContext = createContext<'page' | 'tab' | 'modal' | 'pane'>('page');
 
+/** What Back does on a screen that has no route of its own to leave. */
+export const LeaveContext = createContext<(() => void) | null>(null);
+
 export const useIsWide = () => useWindowDimensions().width >= size.wide;
 
 /** Centres content and stops it at a comfortable reading width. */

@@ -25,7 +25,6 @@ export const t = defineStrings('components', {
   closed: 'Closed',
   merged: 'Merged',
   draft: 'Draft',
-  openInBrowser: 'Open in browser',
   branch: 'Branch',
   protectedBranch: 'Protected',
 });

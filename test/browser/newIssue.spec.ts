@@ -1,5 +1,5 @@
-import { button, expect, expectAccessible, faults, field, htmlFrame, test } from './support';
-import { choice, row, shown, tab } from './support/rows';
+import { button, expect, expectAccessible, faults, field, htmlFrame, test, shown } from './support';
+import { choice, row, tab } from './support/rows';
 
 test('acceptance check 7: a new issue appears in the list with its assignee', async ({
   repo,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Account, Repo } from '../forge/seed';
-import { button, expect, expectAccessible, faults, longPress, swipe, test } from './support';
-import { choice, row, rowTitles, shown, tab } from './support/rows';
+import { button, expect, expectAccessible, faults, longPress, swipe, test, shown } from './support';
+import { choice, row, rowTitles, tab } from './support/rows';
 
 const expectRows = (page: Page, ...titles: string[]) => expect.poll(() => rowTitles(page)).toEqual(titles);
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, eventually, expect, expectAccessible, faults, field, test, unique } from './support';
-import { choice, row, rowTitles, shown, tab } from './support/rows';
+import { button, eventually, expect, expectAccessible, faults, field, test, unique, shown } from './support';
+import { choice, row, rowTitles, tab } from './support/rows';
 
 const expectRows = (page: Page, ...titles: string[]) => expect.poll(() => rowTitles(page)).toEqual(titles);
 
@@ -201,10 +201,16 @@ test('a long list pages without gaps while it changes, and keeps its place on a 
   await row(page, 'Bed 4').click();
   await field(page, 'Write a comment').fill('Needs mulch');
   await page.setViewportSize({ width: 700, height: 768 });
-  await expect(row(page, 'Bed 4')).toBeInViewport();
+  await expect(button(page, 'Back')).toBeVisible();
+  await expect(field(page, 'Write a comment')).toHaveValue('Needs mulch');
+  await expect(row(page, 'Bed 4')).toBeHidden();
   await page.setViewportSize({ width: 1024, height: 768 });
   await expect(row(page, 'Bed 4')).toHaveAttribute('aria-pressed', 'true');
   await expect(field(page, 'Write a comment')).toHaveValue('Needs mulch');
+
+  await page.setViewportSize({ width: 700, height: 768 });
+  await button(page, 'Back').click();
+  await expect(row(page, 'Bed 4')).toBeInViewport();
   await expect(page).toHaveURL(/\/issues$/);
 });
 

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 
 import { DashboardScreen } from '@/features/dashboard';
+import { showUnread } from '@/features/inbox';
 import { PermissionCard } from '@/features/notifications';
 import { showAllOpen } from '@/features/triage';
 
 function openList(list: string) {
-  if (list !== 'inbox') showAllOpen(list === 'pulls' ? 'pull' : 'issue');
+  if (list === 'inbox') showUnread();
+  else showAllOpen(list === 'pulls' ? 'pull' : 'issue');
   router.navigate(`/${list}`);
 }
 

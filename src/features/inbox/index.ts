@@ -1,1 +1,2 @@
 export { InboxScreen } from './screens/InboxScreen';
+export { showUnread } from './view';

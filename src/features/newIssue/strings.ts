@@ -24,7 +24,6 @@ export const t = defineStrings('newIssue', {
   needsTitle: 'Enter a title',
   titleTooLong: 'Use at most {{limit}} characters; this has {{length}}',
   needsPush: 'Needs write access to this repository',
-  archived: 'This repository is archived',
   issuesOff: 'This repository does not take issues here',
   carriedOver: 'This draft was started for {{repo}}',
   carryBack: 'Keep it there',

@@ -5,6 +5,4 @@ export const t = defineStrings('releases', {
   none: 'No releases yet',
   draft: 'Draft',
   prerelease: 'Pre-release',
-  openInBrowser: 'Open in browser',
-  openNamed: 'Open in browser: {{title}}',
 });

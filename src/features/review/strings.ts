@@ -4,7 +4,6 @@ export const t = defineStrings('review', {
   filesChanged: 'Files changed',
   review: 'Review',
   merge: 'Merge',
-  archived: 'This repository is archived',
 
   into: 'into',
   deletedBranch: 'Branch deleted',
@@ -39,7 +38,6 @@ export const t = defineStrings('review', {
   drafted_other: '{{count}} draft comments',
   noChanges: 'No changes',
   noChangesDetail: 'The two branches have the same content.',
-  openInBrowser: 'Open in browser',
   loadingFiles: 'Loading changes…',
   newCommits: 'New commits arrived',
   newCommitsDetail: 'You are looking at {{commit}}, which is no longer the newest.',

@@ -29,7 +29,6 @@ export const t = defineStrings('thread', {
   previous: 'Previous',
   next: 'Next',
   endOfList: 'That was the last one',
-  openInBrowser: 'Open in browser',
   more: 'More actions',
   editTitle: 'Edit title',
   milestone: 'Milestone',

@@ -4,7 +4,6 @@ export const t = defineStrings('triage', {
   issueTitle: 'Issues',
   pullTitle: 'Pull requests',
   newIssue: 'New issue',
-  archived: 'This repository is archived',
   issueHint: 'Choose an issue to read it here',
   pullHint: 'Choose a pull request to read it here',
 

@@ -23,6 +23,3 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name, e
 
 export const choice = (page: Page, name: string) =>
   page.getByRole('dialog').getByLabel(name, { exact: true });
-
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });

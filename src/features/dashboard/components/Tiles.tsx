@@ -3,7 +3,7 @@ import BookMarked from 'lucide-react-native/icons/book-marked';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Tap, Text, useIsWide, type Glyph } from '@/components';
 import { useOpenCount, useRepositoryCount, useUnreadCount } from '@/queries/counts';
@@ -22,15 +22,19 @@ interface TileProps {
   onPress: () => void;
 }
 
+/** Room for a title's longest word. Where large text leaves less, fewer tiles share a row. */
+const NARROWEST = 115;
+
 function Tile({ name, count, glyph, hue, onPress }: TileProps) {
   const styles = useStyles();
+  const minWidth = NARROWEST * Math.min(useWindowDimensions().fontScale, 2.5);
   const shown = count?.toLocaleString() ?? '–';
   return (
     <Tap
       aria-label={t(name)}
       accessibilityHint={shown}
       feedback="shrink"
-      style={[styles.tile, useIsWide() && styles.quarter]}
+      style={[styles.tile, useIsWide() && styles.quarter, { minWidth }]}
       onPress={onPress}
     >
       <View style={styles.figure}>

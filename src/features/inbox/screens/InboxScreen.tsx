@@ -29,9 +29,10 @@ import { space } from '@/styles';
 import { markAllWithUndo } from '../actions';
 import { InboxRow } from '../components/InboxRow';
 import { RowMenu } from '../components/RowMenu';
-import { useInboxRows, VIEWS, type InboxView } from '../hooks/useInboxRows';
+import { useInboxRows, VIEWS } from '../hooks/useInboxRows';
 import { stopsOf, useReadAhead } from '../hooks/useReadAhead';
 import { t } from '../strings';
+import { useView } from '../view';
 
 interface Props {
   /** Draws the pane beside the list on a wide window. `onStep` shows another item there. */
@@ -55,10 +56,10 @@ const typeOf = ({ type }: Entry) => type;
 export function InboxScreen({ renderDetail }: Props) {
   const wide = useIsWide();
   const blockedBy = useWriteBlock('notification');
-  const [view, setView] = useState<InboxView>('unread');
+  const view = useView();
   const [opened, setOpened] = useState<TrailStop | null>(null);
   const [menuRow, setMenuRow] = useState<InboxItem | null>(null);
-  const openedKey = wide && opened ? itemKey(opened) : null;
+  const openedKey = opened && itemKey(opened);
   const inbox = useInboxRows(view, openedKey);
   const { rows, reasons, spec } = inbox;
   const entries = useMemo(() => entriesOf(rows), [rows]);
@@ -88,7 +89,7 @@ export function InboxScreen({ renderDetail }: Props) {
   const renderEntry = useCallback(
     ({ type, row }: Entry) =>
       type === 'heading' ? (
-        <Text role="heading" variant="strong" ink="muted" style={styles.heading}>
+        <Text role="heading" variant="strong" ink="muted" numberOfLines={2} style={styles.heading}>
           {repositoryName(row.repo)}
         </Text>
       ) : (
@@ -118,7 +119,12 @@ export function InboxScreen({ renderDetail }: Props) {
         <Screen root title={t('title')} actions={[markAll]} onRefresh={inbox.refresh}>
           <ChipStrip>
             {VIEWS.map((name) => (
-              <Chip key={name} label={t(name)} active={name === view} onPress={() => setView(name)} />
+              <Chip
+                key={name}
+                label={t(name)}
+                active={name === view}
+                onPress={() => useView.setState(name)}
+              />
             ))}
           </ChipStrip>
           <PagedList
@@ -132,7 +138,9 @@ export function InboxScreen({ renderDetail }: Props) {
           {menuRow && <RowMenu row={menuRow} onClose={() => setMenuRow(null)} />}
         </Screen>
       }
-      detail={opened ? renderDetail(opened, setOpened) : <EmptyState title={t('paneHint')} />}
+      detail={opened && renderDetail(opened, setOpened)}
+      hint={<EmptyState title={t('paneHint')} />}
+      onCloseDetail={() => setOpened(null)}
     />
   );
 }

@@ -19,6 +19,7 @@ import { NEW_ISSUE_KEY, type IssueDraft } from '@/domain/issueDraft';
 import { TITLE_LIMIT, titleLength } from '@/domain/itemChange';
 import type { Repository } from '@/domain/repository';
 import { failureText } from '@/locales/failures';
+import { rightsText } from '@/locales/rights';
 import { repositoryQuery } from '@/queries/repository';
 import { useWriteBlock } from '@/queries/useAccount';
 import { useWasAttempted } from '@/queries/useDraft';
@@ -32,7 +33,7 @@ import { useTemplates } from '../hooks/useTemplates';
 import { t } from '../strings';
 
 function whyNoIssues(repository: Repository | undefined): string | undefined {
-  if (repository?.archived) return t('archived');
+  if (repository?.archived) return rightsText('archived');
   return repository && (!repository.hasIssues || repository.externalTrackerUrl) ? t('issuesOff') : undefined;
 }
 

@@ -4,6 +4,7 @@ import { EmptyState, Loaded, ScrollBody } from '@/components';
 import { HtmlFrame, versionOf, type FrameBlock } from '@/components/frame';
 import type { Release } from '@/domain/release';
 import { encodePath, webPathTo } from '@/domain/target';
+import { browserText } from '@/locales/browser';
 import { absoluteTime } from '@/locales/time';
 import { html } from '@/markup/html';
 import { renderMarkdown } from '@/markup/markdown';
@@ -39,8 +40,8 @@ function blockOf(repo: string, release: Release): FrameBlock {
           ${flag && html`<span class="flag">${flag}</span>`}${tag}${publishedAt && ` • ${absoluteTime(publishedAt)}`}
         </p>
         ${renderMarkdown(notes, { mode: 'comment', repo })}
-        <button class="visit" data-action="open" data-value="${page}" aria-label="${t('openNamed', { title })}">
-          ${t('openInBrowser')}
+        <button class="visit" data-action="open" data-value="${page}" aria-label="${browserText('openNamed', { title })}">
+          ${browserText('open')}
         </button>
       </article>`,
   };

@@ -7,6 +7,7 @@ import { HtmlFrame } from '@/components/frame';
 import { revisionKey, shortSha } from '@/domain/pull';
 import { reviewDraftKey } from '@/domain/reviewDraft';
 import { webPathTo } from '@/domain/target';
+import { browserText } from '@/locales/browser';
 import { failureText } from '@/locales/failures';
 import { diffCss } from '@/markup/diff/css';
 import { useDiff } from '@/queries/diff';
@@ -63,7 +64,7 @@ export function FilesChanged({ seen, active, onRefresh, onReview }: Props) {
           <Bar>
             <Notice
               title={failureText('tooLarge')}
-              action={{ label: t('openInBrowser'), onPress: openInBrowser }}
+              action={{ label: browserText('open'), onPress: openInBrowser }}
             />
           </Bar>
           <HtmlFrame

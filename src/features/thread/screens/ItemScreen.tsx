@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { memo, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ErrorState, FailureNotice, Screen, SectionTabs } from '@/components';
+import { openInBrowserAction } from '@/components/forgePage';
 import { useLinkIsDown } from '@/components/LinkBars';
 import { readingColumn } from '@/components/placement';
 import { isFailure } from '@/domain/failure';
@@ -11,7 +11,6 @@ import type { ItemKind, ItemRef } from '@/domain/item';
 import { webPathTo } from '@/domain/target';
 import { useMarkReadOnOpen } from '@/queries/inbox';
 import { refreshThread } from '@/queries/threadChanges';
-import { openOnForge } from '@/queries/useAddress';
 import type { TrailStop } from '@/stores/trail';
 import { space } from '@/styles';
 import { Conversation } from '../components/Conversation';
@@ -83,11 +82,7 @@ const ThreadLayout = memo(function ThreadLayout({ thread, kind, onStep, extras =
       subtitle={item?.repo ?? repo}
       onRefresh={refresh}
       actions={[
-        {
-          icon: ExternalLink,
-          label: t('openInBrowser'),
-          onPress: () => openOnForge(webPathTo({ ...(item ?? { repo, number, kind }), type: 'item' })),
-        },
+        openInBrowserAction(webPathTo({ ...(item ?? { repo, number, kind }), type: 'item' })),
         { icon: Ellipsis, label: t('more'), disabled: !item, onPress: () => setMenu('menu') },
       ]}
       footer={

@@ -40,21 +40,12 @@ export function ItemListScreen({ kind, renderDetail }: Props) {
           actions={kind === 'issue' ? [newIssue] : []}
           onRefresh={() => list.current?.refresh()}
         >
-          <ItemList
-            ref={list}
-            kind={kind}
-            opened={wide ? opened : null}
-            onOpen={wide ? setOpened : openItem}
-          />
+          <ItemList ref={list} kind={kind} opened={opened} onOpen={wide ? setOpened : openItem} />
         </Screen>
       }
-      detail={
-        opened ? (
-          renderDetail(opened, setOpened)
-        ) : (
-          <EmptyState icon={kind === 'issue' ? CircleDot : GitPullRequest} title={t(`${kind}Hint`)} />
-        )
-      }
+      detail={opened && renderDetail(opened, setOpened)}
+      hint={<EmptyState icon={kind === 'issue' ? CircleDot : GitPullRequest} title={t(`${kind}Hint`)} />}
+      onCloseDetail={() => setOpened(null)}
     />
   );
 }

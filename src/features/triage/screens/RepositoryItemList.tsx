@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { IconButton } from '@/components';
 import type { ItemKind } from '@/domain/item';
+import { rightsText } from '@/locales/rights';
 import { useRepository } from '@/queries/repository';
 import { useWriteBlock } from '@/queries/useAccount';
 
@@ -12,7 +13,7 @@ import { t } from '../strings';
 /** One repository's issues or pull requests, for a screen that has the header. */
 export function RepositoryItemList({ repo, kind }: { repo: string; kind: ItemKind }) {
   const archived = useRepository(repo).data?.archived;
-  const blockedBy = useWriteBlock('issue') ?? (archived ? t('archived') : undefined);
+  const blockedBy = useWriteBlock('issue') ?? (archived ? rightsText('archived') : undefined);
   return (
     <ItemList
       key={kind}
