@@ -85,17 +85,19 @@ export function GroupedRow({ row }: { row: RowSpec }) {
   const ink = row.kind === 'destructive' ? 'closed' : row.kind === 'action' ? 'accent' : 'text';
   const detail = row.blockedBy || row.detail;
   const value = 'value' in row ? row.value : undefined;
+  // A blocked row fades piece by piece, so that its reason stays readable.
+  const faded = row.blockedBy ? styles.faded : null;
   const content = (
     <>
       {row.leading}
-      {row.icon && <Icon glyph={row.icon} ink={ink === 'text' ? 'muted' : ink} />}
+      {row.icon && <Icon glyph={row.icon} ink={ink === 'text' || faded ? 'muted' : ink} />}
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="label" ink={ink}>
+          <Text variant="label" ink={ink} style={faded}>
             {row.label}
           </Text>
           {value ? (
-            <Text variant="label" ink="muted" selectable={row.kind === 'value'}>
+            <Text variant="label" ink="muted" selectable={row.kind === 'value'} style={faded}>
               {value}
             </Text>
           ) : null}
@@ -108,7 +110,7 @@ export function GroupedRow({ row }: { row: RowSpec }) {
       </View>
       {row.kind === 'link' && <Icon glyph={ChevronRight} size={18} ink="muted" />}
       {row.kind === 'choice' && (
-        <View style={styles.check}>
+        <View style={[styles.check, faded]}>
           {row.chosen ? (
             <Icon glyph={row.multiple ? SquareCheck : Check} ink="accent" />
           ) : (
@@ -117,7 +119,7 @@ export function GroupedRow({ row }: { row: RowSpec }) {
         </View>
       )}
       {row.kind === 'toggle' && (
-        <View style={[styles.track, row.on && styles.trackOn]}>
+        <View style={[styles.track, row.on && styles.trackOn, faded]}>
           <View style={styles.thumb} />
         </View>
       )}
@@ -131,7 +133,7 @@ export function GroupedRow({ row }: { row: RowSpec }) {
       accessibilityHint={[value, detail].filter(Boolean).join('. ') || undefined}
       disabled={Boolean(row.disabled || row.blockedBy)}
       feedback="shade"
-      style={styles.row}
+      style={[styles.row, faded && styles.solid]}
       {...controlOf(row)}
     >
       {content}
@@ -154,6 +156,8 @@ const useStyles = defineStyles((palette) => ({
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  faded: { opacity: 0.45 },
+  solid: { opacity: 1 },
   check: { width: 20 },
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: palette.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },

@@ -33,7 +33,7 @@ function PlainTap({ style, feedback, toggled, ...rest }: TapProps & { feedback: 
       role="button"
       {...(toggled !== undefined && { [toggleState]: toggled })}
       {...rest}
-      style={({ pressed }) => [style, pressed && pressedStyle, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && pressedStyle]}
     />
   );
 }

@@ -31,6 +31,14 @@ test('tiles count and open their lists, and activity opens its target', async ({
     await button(page, tile).click();
     await expect(page).toHaveURL(route);
   }
+
+  await button(page, 'All').click();
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await button(page, 'Unread inbox').hover();
+  await page.mouse.down();
+  await expect(button(page, 'Unread inbox')).toHaveCSS('transform', 'matrix(0.97, 0, 0, 0.97, 0, 0)');
+  await page.mouse.up();
+  await expect(button(page, 'Unread')).toHaveAttribute('aria-pressed', 'true');
 });
 
 for (const failure of ['refuses', 'hangs'] as const) {

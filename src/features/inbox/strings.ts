@@ -9,7 +9,7 @@ export const t = defineStrings('inbox', {
   unreadEmpty: 'New activity in the repositories you watch and the threads you take part in shows here.',
   allEmpty: 'Watch a repository to hear of its new issues and pull requests.',
   needsMeEmpty: 'Nothing unread is yours, is assigned to you, mentions you or waits for your review.',
-  paneHint: 'Select a notification',
+  paneHint: 'Choose a notification to read it here',
   gone: 'This is no longer available',
 
   reviewRequested: 'Review requested',

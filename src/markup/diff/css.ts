@@ -26,9 +26,9 @@ const baseCss = `${remarkCss}
 main{max-width:none;padding:0 0 24px}
 .totals{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;margin:0;padding:12px 12px 4px;font-size:1rem;font-weight:600}
 .file-list{margin:0;padding:0;list-style:none}
-.file{display:flex;align-items:center;gap:10px;width:100%;min-height:44px;padding:4px 12px;font-size:.875rem;font-weight:400;line-height:1.25;text-align:start}
-.path{flex:1;min-width:0;color:var(--muted);white-space:pre-wrap;overflow-wrap:anywhere}
-.path b{color:var(--text);font-weight:600}
+.file{display:flex;flex-wrap:wrap;justify-content:flex-end;align-items:center;gap:0 10px;width:100%;min-height:44px;padding:4px 12px;font-size:.875rem;font-weight:400;line-height:1.25;text-align:start}
+.path{flex:1 1 7rem;min-width:0;color:var(--muted);white-space:pre-wrap;overflow-wrap:anywhere}
+.path b{display:inline-block;max-width:100%;vertical-align:top;color:var(--text);font-weight:600}
 .status{flex:none;width:1.375rem;border-radius:6px;background:var(--warning-soft);color:var(--warning);font-size:.75rem;font-weight:600;line-height:1.375rem;text-align:center}
 .status.added{background:var(--open-soft);color:var(--open)}
 .status.deleted{background:var(--closed-soft);color:var(--closed)}

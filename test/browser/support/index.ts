@@ -5,6 +5,7 @@ export { faults, startRelay } from '../../relay/relay';
 export { expectAccessible } from './accessibility';
 export { connect } from './connect';
 export { test } from './fixtures';
+export { enlargeText } from './largeText';
 export { button, field, htmlFrame, shown } from './locators';
 export { storedText } from './storage';
 export { longPress, swipe } from './touch';

@@ -22,7 +22,7 @@ function CommitFacts({ commit }: { commit: CommitDetail }) {
   const { subject, body } = splitMessage(commit.message);
   return (
     <View style={styles.facts}>
-      <Text variant="header" role="heading" selectable>
+      <Text variant="header" role="heading" selectable maxFontSizeMultiplier={1.5}>
         {subject}
       </Text>
       {body ? <Text selectable>{body}</Text> : null}
@@ -56,14 +56,16 @@ export function CommitScreen({ repo, sha }: { repo: string; sha: string }) {
             renderRow={({ path, change }) => (
               <Card
                 leading={<Icon {...looks[change]} />}
-                trailing={<Text ink="muted">{t(change)}</Text>}
                 onPress={
                   change === 'removed'
                     ? undefined
                     : () => openTarget({ type: 'file', repo, path, ref: commit.sha })
                 }
               >
-                <Text>{path}</Text>
+                <View style={styles.file}>
+                  <Text>{path}</Text>
+                  <Text ink="muted">{t(change)}</Text>
+                </View>
               </Card>
             )}
             empty={{ icon: FilePen, title: t('noFiles') }}
@@ -76,5 +78,6 @@ export function CommitScreen({ repo, sha }: { repo: string; sha: string }) {
 
 const styles = StyleSheet.create({
   facts: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  file: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   count: { marginTop: space.md },
 });

@@ -26,7 +26,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
         <Text variant="strong">{actor.login}</Text> {whatHappened(activity)}
       </Text>
       {summary ? <Text numberOfLines={1}>{summary}</Text> : null}
-      <Text variant="caption" ink="muted" numberOfLines={1}>
+      <Text variant="caption" ink="muted" numberOfLines={1} ellipsizeMode="middle">
         {`${repo} • ${relativeTime(createdAt)}`}
       </Text>
     </Card>

@@ -1,9 +1,11 @@
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card, Icon, openTarget, Pill, Text } from '@/components';
 import type { Repository } from '@/domain/repository';
 import { relativeTime } from '@/locales/time';
 import { noteRepository } from '@/queries/repository';
+import { space } from '@/styles';
 import { t } from '../strings';
 
 export const RepositoryRow = memo(function RepositoryRow({ repository }: { repository: Repository }) {
@@ -12,17 +14,23 @@ export const RepositoryRow = memo(function RepositoryRow({ repository }: { repos
   return (
     <Card
       leading={<Icon glyph={BookMarked} ink="muted" />}
-      trailing={repository.private && <Pill text={t('private')} />}
       onPress={() => {
         noteRepository(repository);
         openTarget({ type: 'repository', repo: fullName });
       }}
     >
-      <Text variant="title">{fullName}</Text>
+      <View style={styles.name}>
+        <Text variant="title">{fullName}</Text>
+        {repository.private && <Pill text={t('private')} />}
+      </View>
       {description ? <Text numberOfLines={2}>{description}</Text> : null}
       <Text variant="caption" ink="muted">
         {(archived ? [t('archived'), ...facts] : facts).join(' • ')}
       </Text>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
 });

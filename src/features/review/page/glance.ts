@@ -16,10 +16,10 @@ export const glanceCss = `
 .glance p{margin:4px 0;color:var(--muted);line-height:1.7}
 .glance p code{padding:2px 6px;border-radius:6px;background:var(--fill);color:var(--text);font-size:.8125rem;overflow-wrap:anywhere;-webkit-box-decoration-break:clone;box-decoration-break:clone}
 .glance ul{margin:0;padding:0;list-style:none}
-.glance li>*,.glance .group{display:flex;align-items:center;gap:8px;min-height:2.25rem;color:var(--text);text-decoration:none}
+.glance li>*,.glance .group{display:flex;flex-wrap:wrap;align-items:center;gap:0 8px;min-height:2.25rem;color:var(--text);text-decoration:none}
 .glance li>a,.glance summary,.glance button{min-height:44px}
 .glance h2{margin:0;font-size:inherit;font-weight:600}
-.glance .name{flex:1;min-width:0;line-height:1.3;overflow-wrap:anywhere}
+.glance .name{flex:1 1 5rem;min-width:0;line-height:1.3;overflow-wrap:anywhere}
 .glance a .name{color:var(--accent)}
 .glance small,.glance .group .name{display:block;color:var(--muted)}
 .glance button{margin-inline-start:auto;color:var(--accent);font-weight:600}

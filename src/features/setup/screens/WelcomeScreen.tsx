@@ -23,7 +23,7 @@ export function WelcomeScreen() {
             <YStack p="lg" rounded="card" bg="accent">
               <Icon glyph={GitPullRequestArrow} size={36} ink="onHue" />
             </YStack>
-            <Text role="heading" variant="display">
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
               {t('welcomeTitle')}
             </Text>
             <Text variant="label" ink="muted">
@@ -40,8 +40,10 @@ export function WelcomeScreen() {
             </XStack>
           ))}
         </YStack>
-        <Button label={t('connect')} onPress={() => router.push('/setup')} />
       </ScrollBody>
+      <YStack px="lg" pt="sm" pb="lg">
+        <Button label={t('connect')} onPress={() => router.push('/setup')} />
+      </YStack>
     </Screen>
   );
 }
