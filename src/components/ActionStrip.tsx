@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, softOf, space, usePalette, type Hue } from '@/styles';
 import { BlockedReasons } from './BlockedReasons';
 import { Icon, type Glyph } from './Icon';
@@ -18,8 +18,12 @@ export interface StripAction {
   blockedBy?: string | null;
 }
 
+/** What an action takes at its full width. With less for each, they narrow to stay on one line. */
+const FULL_WIDTH = 64;
+
 export function ActionStrip({ actions }: { actions: StripAction[] }) {
   const palette = usePalette();
+  const crowded = useWindowDimensions().width < actions.length * FULL_WIDTH;
   return (
     <View>
       <View style={styles.strip}>
@@ -30,10 +34,12 @@ export function ActionStrip({ actions }: { actions: StripAction[] }) {
             aria-busy={busy}
             accessibilityHint={blockedBy ?? undefined}
             disabled={Boolean(disabled || blockedBy)}
-            style={styles.action}
+            style={[styles.action, crowded && styles.narrowAction]}
             onPress={() => !busy && onPress()}
           >
-            <View style={[styles.key, { backgroundColor: palette[softOf(hue)] }]}>
+            <View
+              style={[styles.key, crowded && styles.narrowKey, { backgroundColor: palette[softOf(hue)] }]}
+            >
               {busy ? <Spinner ink={hue} /> : <Icon glyph={icon} ink={hue} />}
             </View>
             <Text variant="caption" ink="muted" centered maxFontSizeMultiplier={1.5} style={styles.caption}>
@@ -57,5 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control + 2,
   },
-  caption: { fontSize: 12, paddingHorizontal: 3 },
+  narrowAction: { minWidth: size.touch },
+  narrowKey: { width: size.touch },
+  caption: { fontSize: 12, paddingHorizontal: 2 },
 });

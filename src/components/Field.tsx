@@ -49,7 +49,15 @@ export function TextField({
           </Text>
         ) : null}
       </View>
-      <View style={[styles.frame, focused && styles.focused, !!error && styles.invalid, fill && styles.fill]}>
+      <View
+        style={[
+          styles.frame,
+          secret && styles.centered,
+          focused && styles.focused,
+          !!error && styles.invalid,
+          fill && styles.fill,
+        ]}
+      >
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -133,6 +141,7 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: radius.control,
     backgroundColor: palette.card,
   },
+  centered: { alignItems: 'center' },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.closed },
   tall: { minHeight: 132 },

@@ -15,9 +15,10 @@ export function LinkBars() {
   if (!offline && !tokenRejected) return null;
   return (
     <View style={styles.bars}>
-      {offline && <Notice tone="warning" icon={CloudOff} title={t('offline')} />}
+      {offline && <Notice pinned tone="warning" icon={CloudOff} title={t('offline')} />}
       {tokenRejected && (
         <Notice
+          pinned
           tone="error"
           icon={KeyRound}
           title={t('tokenRejected')}

@@ -22,10 +22,13 @@ interface Props {
   title: string;
   detail?: string;
   icon?: Glyph;
+  /** It never scrolls away, so its text grows less and leaves room for the screen. */
+  pinned?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ tone = 'info', title, detail, icon, action }: Props) {
+export function Notice({ tone = 'info', title, detail, icon, pinned, action }: Props) {
+  const scaling = { maxFontSizeMultiplier: pinned ? 1.3 : undefined };
   const { hue, glyph } = tones[tone];
   const backgroundColor = usePalette()[softOf(hue)];
   return (
@@ -38,7 +41,7 @@ export function Notice({ tone = 'info', title, detail, icon, action }: Props) {
       <View style={styles.message}>
         <Icon glyph={icon ?? glyph} ink={hue} />
         <View style={styles.words}>
-          <Text variant="strong" ink={hue}>
+          <Text variant="strong" ink={hue} {...scaling}>
             {title}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
@@ -46,7 +49,7 @@ export function Notice({ tone = 'info', title, detail, icon, action }: Props) {
       </View>
       {action && (
         <Tap style={styles.action} onPress={() => action.onPress()}>
-          <Text variant="strong" style={styles.link}>
+          <Text variant="strong" style={styles.link} {...scaling}>
             {action.label}
           </Text>
         </Tap>

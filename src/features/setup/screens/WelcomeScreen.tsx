@@ -41,7 +41,7 @@ export function WelcomeScreen() {
           ))}
         </YStack>
       </ScrollBody>
-      <YStack px="lg" pt="sm" pb="lg">
+      <YStack p="lg">
         <Button label={t('connect')} onPress={() => router.push('/setup')} />
       </YStack>
     </Screen>

@@ -66,18 +66,18 @@ export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onS
         ),
     },
     {
-      label: t('labelSelected'),
-      caption: t('labels'),
-      icon: Tag,
-      hue: 'warning',
-      onPress: () => setPicking('labels'),
-    },
-    {
       label: t('assignSelected'),
       caption: t('assign'),
       icon: UserPlus,
       hue: 'accent',
       onPress: () => setPicking('assignees'),
+    },
+    {
+      label: t('labelSelected'),
+      caption: t('labels'),
+      icon: Tag,
+      hue: 'warning',
+      onPress: () => setPicking('labels'),
     },
   ];
   const whyNot = blockedBy ?? (items.length === 0 ? t('noneSelected') : undefined);
