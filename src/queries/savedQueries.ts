@@ -60,6 +60,17 @@ export function saveQueries(client: QueryClient) {
   return {
     flush,
     clear: () => cache.clear(),
+    /** Drops what is in memory but on no screen. A screen that crashed on its data never gets to refresh it. */
+    dropUnshown(): void {
+      const unshown = client
+        .getQueryCache()
+        .findAll({ predicate: (query) => query.getObserversCount() === 0 });
+      for (const query of unshown) {
+        client.getQueryCache().remove(query);
+        cache.write(query.queryHash, null);
+      }
+      flush();
+    },
     /** A query's data from memory or disk, without asking the forge. */
     read: <Data>(queryKey: QueryKey) =>
       client.getQueryData<Data>(queryKey) ?? (cache.read(hashKey(queryKey))?.data as Data | undefined),

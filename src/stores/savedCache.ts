@@ -1,13 +1,28 @@
 import type { KeyValueStorage } from '@/device/storage';
 
 /** Raise it when the shape of anything cached changes: an outdated cache is dropped, never migrated. */
-const FORMAT = '1';
+const FORMAT = '2';
 const FORMAT_KEY = '#format';
 const INDEX_KEY = '#index';
 
 export interface SavedEntry {
   savedAt: number;
   data: unknown;
+}
+
+/** Damage can leave valid JSON of another shape, which would crash whatever reads it. */
+function checksum(text: string): number {
+  let sum = 0;
+  for (let index = 0; index < text.length; index++) sum = (Math.imul(sum, 31) + text.charCodeAt(index)) | 0;
+  return sum;
+}
+
+const seal = (json: string) => `[${checksum(json)},${json}]`;
+
+function unseal<Value>(text: string): Value {
+  const json = text.slice(text.indexOf(',') + 1, -1);
+  if (!text.startsWith(`[${checksum(json)},`)) throw new TypeError('A damaged cache entry');
+  return JSON.parse(json) as Value;
 }
 
 /** Server data for offline use: one stored value per entry, least recently used dropped first. */
@@ -29,8 +44,7 @@ export class SavedCache {
     const text = this.storage.get(key);
     if (text === undefined) return undefined;
     try {
-      const entry = JSON.parse(text) as SavedEntry;
-      if (typeof entry.savedAt !== 'number') throw new TypeError('Not a cache entry');
+      const entry = unseal<SavedEntry>(text);
       this.used.delete(key);
       this.used.add(key);
       return entry;
@@ -69,7 +83,7 @@ export class SavedCache {
 
   private index(): Map<string, number> {
     try {
-      this.sizes ??= new Map(JSON.parse(this.storage.get(INDEX_KEY) ?? '[]') as [string, number][]);
+      this.sizes ??= new Map(unseal<[string, number][]>(this.storage.get(INDEX_KEY) ?? seal('[]')));
       return this.sizes;
     } catch {
       this.clear();
@@ -86,7 +100,7 @@ export class SavedCache {
 
     const texts = new Map<string, string>();
     for (const [key, entry] of this.pending) {
-      const text = JSON.stringify(entry);
+      const text = seal(JSON.stringify(entry));
       const size = new TextEncoder().encode(key + text).length;
       sizes.delete(key);
       // One huge diff must not push out everything else.
@@ -106,7 +120,7 @@ export class SavedCache {
     }
 
     // The index goes first: cut short here, it lists a missing entry rather than missing a stored one.
-    this.storage.set(INDEX_KEY, JSON.stringify([...sizes]));
+    this.storage.set(INDEX_KEY, seal(JSON.stringify([...sizes])));
     for (const [key, text] of texts) this.storage.set(key, text);
     this.pending.clear();
     this.used.clear();

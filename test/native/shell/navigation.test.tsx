@@ -1,8 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Appearance } from 'react-native';
 import { Button, Screen, showUndoNote, useLeaveModalFor } from '@/components';
-import { queryClient } from '@/queries/client';
+import { queryClient, savedQueries } from '@/queries/client';
 import { linkStore } from '@/stores/link';
 import { preferencesStore } from '@/stores/preferences';
 import { serverStore } from '@/stores/server';
@@ -51,6 +52,10 @@ const routes = {
   [`${SHARED}/repos/[owner]/[repo]/issues/[number]`]: page('Item page'),
   [`${SHARED}/repos/broken`]: () => {
     throw new Error('Broken on purpose');
+  },
+  [`${SHARED}/repos/saved`]: function Saved() {
+    const { data = ['Fresh'] } = useQuery({ queryKey: ['shaped'], queryFn: () => [], enabled: false });
+    return <Screen title={data.join()} />;
   },
 };
 
@@ -142,6 +147,18 @@ test('a crash on one screen leaves the tabs working', async () => {
   expect(screen.getByText('This screen stopped working')).toBeTruthy();
   press('Settings', 'tab');
   expect(screen.getByText('Settings page')).toBeTruthy();
+  logged.mockRestore();
+});
+
+test('saved data that crashes a screen is dropped by trying again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await launch('/');
+  queryClient.setQueryData(['shaped'], 7);
+  savedQueries.flush();
+  queryClient.clear();
+  act(() => router.push('/repos/saved'));
+  press('Try again');
+  expect(await screen.findByText('Fresh')).toBeTruthy();
   logged.mockRestore();
 });
 

@@ -46,6 +46,8 @@ test.each([
   ['#index', '{'],
   ['a', '{"half'],
   ['a', 'null'],
+  ['a', '{"savedAt":1,"data":{"rows":7}}'],
+  ['#index', '[[7,7]]'],
 ])('with %s set to %s the damage is dropped, and other storage is untouched', (key, text) => {
   openStorage('drafts').set('note', 'kept');
   filled('a');
@@ -55,4 +57,10 @@ test.each([
   cache.flush();
   expect([open().read('a'), open().read('c')]).toEqual([undefined, entry('c')]);
   expect(openStorage('drafts').get('note')).toBe('kept');
+});
+
+test('an entry that was damaged into other valid JSON is dropped', () => {
+  filled('a');
+  storage.set('a', storage.get('a').replace('data', 'date'));
+  expect(open().read('a')).toBeUndefined();
 });
