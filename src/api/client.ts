@@ -99,7 +99,7 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
     trip.release();
     const judgement = judgeReply(raw, trip.path, trip.options);
     if (judgement.type === 'notTheForge') return fallBack(trip);
-    if (judgement.type === 'error' && judgement.doubtful && !(await chooser.answers(trip.address))) {
+    if (judgement.type !== 'moved' && judgement.doubtful && !(await chooser.answers(trip.address))) {
       return fallBack(trip);
     }
     chooser.heardFrom(trip.address);

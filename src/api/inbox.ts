@@ -111,5 +111,11 @@ export async function fetchConcerns(reason: Reason, since: number, options?: Cal
     );
   const newest = await search();
   if ((newest.total ?? 0) <= newest.received) return newest.rows;
-  return [...newest.rows, ...(await search({ since: fromSeconds(since) })).rows];
+
+  const active = { since: fromSeconds(since) };
+  const first = await search(active);
+  // A forge that caps its pages lower takes several to give as many rows.
+  const pages = Math.ceil(Math.min(first.total ?? 0, SEARCH_LIMIT) / (first.received || SEARCH_LIMIT));
+  const rest = Array.from({ length: pages - 1 }, (_, index) => search({ ...active, page: index + 2 }));
+  return [newest, first, ...(await Promise.all(rest))].flatMap(({ rows }) => rows);
 }

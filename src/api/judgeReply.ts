@@ -5,8 +5,8 @@ import { API_PATH, type CallOptions, type Reply } from './call';
 import { headerOf, isGatewayError, isRedirect, jsonOf, messageOf, type RawReply } from './http';
 
 export type Judgement =
-  | { type: 'data'; reply: Reply<unknown> }
   /** `doubtful` means that something other than the forge could have said this. */
+  | { type: 'data'; reply: Reply<unknown>; doubtful: boolean }
   | { type: 'error'; error: ForgeError; doubtful: boolean }
   /** A repository or its owner was renamed. */
   | { type: 'moved'; path: string }
@@ -52,6 +52,7 @@ export function judgeReply(raw: RawReply, path: string, options: CallOptions): J
   const contentType = headerOf(raw, 'content-type');
   const accept = (data: unknown): Judgement => ({
     type: 'data',
+    doubtful: status >= 400 && messageOf(body) === undefined,
     reply: { status, data, contentType, total: total ? Number(total) : null },
   });
 

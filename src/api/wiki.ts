@@ -20,6 +20,14 @@ const toWikiPage = (page: forge.WikiPage): WikiPage => ({
   text: decode(page.content_base64 ?? ''),
 });
 
+async function fetchPageCap(options?: CallOptions): Promise<number> {
+  const { data } = await request<{ max_response_items?: number } | null>(
+    { url: '/settings/api' },
+    { ...options, expect: [403, 404] },
+  );
+  return data?.max_response_items ?? Infinity;
+}
+
 export async function fetchWikiEntries(
   repo: string,
   { page, limit }: PageRequest,
@@ -33,9 +41,13 @@ export async function fetchWikiEntries(
   // A wiki with no pages is not found.
   if (reply.status === 404) return { rows: [], total: 0, received: 0 };
   const rows = toRows(reply.data, toEntry);
-  // The forge pages all of the wiki's files and then drops those that are not pages, so a page comes short.
-  const left = reply.total === null ? rows.length : reply.total - (page - 1) * limit;
-  return { rows, total: reply.total, received: Math.max(Math.min(left, limit), 0) };
+  const { total } = reply;
+  if (total === null || rows.length === Math.min(total, limit)) return { rows, total, received: rows.length };
+
+  // The forge pages all of the wiki's files and then drops those that are not pages, so a short page
+  // does not tell how many a page holds.
+  const size = Math.min(limit, await fetchPageCap(options));
+  return { rows, total, received: Math.max(Math.min(total - (page - 1) * size, size), 0) };
 }
 
 export async function fetchWikiPage(repo: string, id: string, options?: CallOptions): Promise<WikiPage> {

@@ -1,6 +1,8 @@
 import { timings } from '@/api/timings';
 import { ForgeError, isFailure } from '@/domain/failure';
+import { onAccountEnd } from '@/stores/accountEnd';
 import { clearDraft, readAttempt, readDraft, saveAttempt } from '@/stores/drafts';
+import { serverStore } from '@/stores/server';
 
 interface Stored {
   id: string | number;
@@ -22,11 +24,15 @@ export interface Write<Record extends Stored> {
 }
 
 const running = new Map<string, Promise<Stored>>();
+onAccountEnd(() => running.clear());
+
+const accountId = () => serverStore.getState().server?.id;
 
 const pause = (milliseconds: number) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 async function deliver<Record extends Stored>(write: Write<Record>): Promise<Record> {
   const { key } = write;
+  const account = accountId();
   const fingerprint = JSON.stringify(write.payload);
   const earlier = readAttempt(key);
   const isResend = earlier?.fingerprint === fingerprint;
@@ -34,7 +40,9 @@ async function deliver<Record extends Stored>(write: Write<Record>): Promise<Rec
   const existing = await write.lookalikes(since);
   const knownIds = isResend ? earlier.knownIds : existing.map(({ id }) => id);
   const arrivals = (records: Record[]) => records.filter(({ id }) => !knownIds.includes(id));
-  const look = () => write.lookalikes(since).then(arrivals, (): Record[] => []);
+  // After a sign-out, looking would ask the next account's forge about this one's repository.
+  const look = async () =>
+    accountId() === account ? write.lookalikes(since).then(arrivals, (): Record[] => []) : [];
 
   // Only earlier arrivals are copies: a later one may be the same words sent again on purpose.
   async function withdrawBefore(kept: Record, records: Record[]): Promise<void> {
@@ -83,14 +91,14 @@ export function sendOnce<Record extends Stored>(write: Write<Record>): Promise<R
   if (underWay) return underWay as Promise<Record>;
 
   const draft = readDraft(key);
-  const sending = deliver(write)
+  const sending: Promise<Record> = deliver(write)
     .then((stored) => {
       // Words typed while it was on its way were not sent.
       if (readDraft(key) === draft) clearDraft(key);
       else saveAttempt(key, undefined);
       return stored;
     })
-    .finally(() => running.delete(key));
+    .finally(() => running.get(key) === sending && running.delete(key));
   running.set(key, sending);
   return sending;
 }

@@ -6,7 +6,7 @@ import { setVersionSource } from '@/api/forgejo';
 import { setSignedInClient } from '@/api/request';
 import { ForgeError, isFailure } from '@/domain/failure';
 import { accessAfterRefusal } from '@/domain/scopes';
-import { isSameAccount, type Address, type AddressTrust, type Secrets } from '@/domain/server';
+import type { Address, AddressTrust, Secrets } from '@/domain/server';
 import { linkStore } from '@/stores/link';
 import { readSecrets } from '@/stores/secrets';
 import { currentServer, serverStore, updateServer } from '@/stores/server';
@@ -32,7 +32,8 @@ function setLink(change: Partial<ReturnType<typeof linkStore.getState>>): void {
 export async function trustOf(address: Address, token: string): Promise<AddressTrust> {
   try {
     const user = await fetchUser({ client: createDirectClient(address, token) });
-    return isSameAccount(user, currentServer().user) ? 'verified' : 'mismatch';
+    // Only the id, as the user may have been renamed since.
+    return user.id === currentServer().user.id ? 'verified' : 'mismatch';
   } catch (error) {
     return isFailure(error, 'unauthorized') ? 'mismatch' : 'unverified';
   }
@@ -108,6 +109,14 @@ export async function isBehindProxy(): Promise<boolean> {
 
 export const preferPrimary = async () => opened?.chooser.preferPrimary();
 
+/** Several calls name the user by login, and the forge answers some with "not found" after a rename. */
+export async function refreshUser(): Promise<void> {
+  const user = await fetchUser().catch(() => null);
+  const known = serverStore.getState().server?.user;
+  if (!user || user.id !== known?.id) return;
+  if (user.login !== known.login || user.avatarPath !== known.avatarPath) updateServer(() => ({ user }));
+}
+
 function learnFrom(error: unknown): void {
   if (isFailure(error, 'unauthorized')) setLink({ tokenRejected: true });
   if (isFailure(error, 'scope'))
@@ -123,7 +132,7 @@ setSignedInClient(async <Data>(call: Call, options?: CallOptions) => {
   if (!isSameServer()) throw new ForgeError('cancelled');
   const reply = await used.client<Data>(call, options).catch((error: unknown) => {
     if (used === opened) learnFrom(error);
-    throw error;
+    throw isSameServer() ? error : new ForgeError('cancelled');
   });
   // One account's data must not reach the next account's cache.
   if (!isSameServer()) throw new ForgeError('cancelled');

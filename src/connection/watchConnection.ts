@@ -2,11 +2,12 @@ import { timings } from '@/api/timings';
 import { onForegroundChange, onNetworkChange } from '@/device/lifecycle';
 import { linkStore } from '@/stores/link';
 
-import { forgetNetwork, preferPrimary, reconnect } from './session';
+import { forgetNetwork, preferPrimary, reconnect, refreshUser } from './session';
 
 /** Keeps the best address in use while the app is open. Returns the function that stops it. */
 export function watchConnection(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let userTimer: typeof timer;
   let watching = true;
 
   function schedule(): void {
@@ -24,6 +25,16 @@ export function watchConnection(): () => void {
     clearTimeout(timer);
     if (watching) void reconnect().then(schedule);
     else forgetNetwork();
+    checkUserSoon();
+  }
+
+  function checkUserSoon(): void {
+    clearTimeout(userTimer);
+    userTimer = setTimeout(() => {
+      const { offline, tokenRejected } = linkStore.getState();
+      if (watching && offline) checkUserSoon();
+      else if (watching && !tokenRejected) void refreshUser();
+    }, timings.userCheck);
   }
 
   const stops = [
@@ -38,7 +49,7 @@ export function watchConnection(): () => void {
 
   return () => {
     watching = false;
-    clearTimeout(timer);
+    [timer, userTimer].forEach(clearTimeout);
     stops.forEach((stop) => stop());
   };
 }

@@ -16,13 +16,16 @@ export function launchApp(speedUp = 1) {
   for (const name of Object.keys(timings)) timings[name] /= speedUp;
   return {
     ...require('@/api/account'),
+    ...require('@/api/inbox'),
     ...require('@/api/repositories'),
     ...require('@/api/request'),
+    ...require('@/api/wiki'),
     ...require('@/connection/addresses'),
     ...require('@/connection/editServer'),
     ...require('@/connection/session'),
     ...require('@/connection/signIn'),
     ...require('@/connection/watchConnection'),
+    ...require('@/connection/writes/openIssue'),
     ...require('@/connection/writes/postComment'),
     ...require('@/domain/comment'),
     ...require('@/stores/drafts'),

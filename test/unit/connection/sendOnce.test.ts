@@ -84,3 +84,17 @@ test('the draft survives a revoked token, and words typed while sending', async 
   app = launchApp();
   expect(draft()).toBe('Done. And the peas.');
 });
+
+test('a write that outlives its account neither holds up nor touches the next one', async () => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  world.home.fail((exchange) => released.then(() => faults.badGateway()(exchange)), posts);
+  const first = send().catch((error) => error.kind);
+  await eventually(async () => world.home.seen({ method: 'POST' }).length === 1);
+  await app.signOut();
+  await app.signIn(world.addresses, await app.checkToken(world.addresses, world.alice.token));
+
+  expect(await app.postComment(world.item, 'Done')).toMatchObject({ body: 'Done' });
+  release();
+  expect(await first).toBe('cancelled');
+});
