@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { NewIssueScreen } from '@/features/newIssue';
+import { useRepositoryParams } from '@/shell';
 
 export default function NewIssueRoute() {
-  const { repo } = useLocalSearchParams<{ repo?: string }>();
-  return <NewIssueScreen repo={repo} />;
+  const { repo } = useRepositoryParams();
+  return <NewIssueScreen repo={/^[\w.-]+\/[\w.-]+$/.test(repo) ? repo : undefined} />;
 }

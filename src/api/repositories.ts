@@ -1,4 +1,6 @@
-import type { Page, PageRequest } from '@/domain/paging';
+import type { ItemKind } from '@/domain/item';
+import { isSameName } from '@/domain/itemFilter';
+import { readAllPages, type Page, type PageRequest } from '@/domain/paging';
 import {
   MERGE_STYLES,
   type MergeStyle,
@@ -11,6 +13,7 @@ import { splitRepo } from '@/domain/target';
 import type { CallOptions } from './call';
 import * as forge from './generated/forge';
 import { toPage } from './mappers';
+import { request } from './request';
 
 function toMergeStyles(repository: forge.Repository): MergeStyle[] {
   const allowed: Record<MergeStyle, boolean | undefined> = {
@@ -52,6 +55,31 @@ function toRepository(repository: forge.Repository): Repository {
 
 export async function fetchRepository(repo: string, options?: CallOptions): Promise<Repository> {
   return toRepository((await forge.repoGet(...splitRepo(repo), options)).data);
+}
+
+interface Team {
+  organization?: { username?: string };
+  units_map?: Record<string, string>;
+}
+
+/** The forge does not say which repositories a team covers, so there it keeps the last word. */
+async function fetchTeamTriages(owner: string, options?: CallOptions): Promise<ItemKind[]> {
+  const teams = await readAllPages(async (params) => {
+    const reply = await request<Team[]>({ url: '/user/teams', params }, { ...options, expect: [403, 404] });
+    return toPage(reply.status === 200 ? reply : { data: [], total: 0 }, (team: Team) =>
+      isSameName(team.organization?.username ?? '', owner) ? team : null,
+    );
+  });
+  return (['issue', 'pull'] as const).filter((kind) =>
+    teams.some((team) => /^(write|admin|owner)$/.test(team.units_map?.[`repo.${kind}s`] ?? '')),
+  );
+}
+
+/** A repository's permissions cover its code only, and a team may grant more on issues or pull requests. */
+export async function fetchRepositoryWithRights(repo: string, options?: CallOptions): Promise<Repository> {
+  const repository = await fetchRepository(repo, options);
+  if (repository.canPush) return repository;
+  return { ...repository, teamTriages: await fetchTeamTriages(splitRepo(repository.fullName)[0], options) };
 }
 
 export interface RepositorySearch {

@@ -4,7 +4,9 @@ import type { Person } from './person';
 /** The forge cuts a longer title short without saying so. */
 export const TITLE_LIMIT = 255;
 
-export const titleLength = (title: string) => [...title.trim()].length;
+/** As Gitea counts: beyond Latin-1, all but marks and joiners count twice. */
+export const titleLength = (title: string) =>
+  [...title.trim()].length + (title.trim().match(/[^\x00-\xff\p{M}\p{Cf}]/gu)?.length ?? 0);
 
 /** Labels and assignees name only what comes and goes, so that what others added meanwhile stays. */
 export type ItemChange =

@@ -1,3 +1,5 @@
+import type { ItemKind } from './item';
+
 export const MERGE_STYLES = ['merge', 'rebase', 'rebase-merge', 'squash', 'fast-forward-only'] as const;
 export type MergeStyle = (typeof MERGE_STYLES)[number];
 
@@ -15,6 +17,8 @@ export interface Repository {
   updatedAt: string;
   isAdmin: boolean;
   canPush: boolean;
+  /** What a team lets the user triage without pushing. Only a repository read by itself says. */
+  teamTriages?: ItemKind[];
   hasIssues: boolean;
   hasPulls: boolean;
   hasWiki: boolean;

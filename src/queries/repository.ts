@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import {
   editRepository,
-  fetchRepository,
+  fetchRepositoryWithRights,
   searchRepositories,
   type RepositorySearch,
 } from '@/api/repositories';
@@ -20,7 +20,7 @@ import { updateListing, type ListSpec } from './usePagedQuery';
 export const repositoryQuery = (repo: string) =>
   queryOptions({
     queryKey: ['repository', repo.toLowerCase()],
-    queryFn: (context) => fetchRepository(repo, callOptions(context)),
+    queryFn: (context) => fetchRepositoryWithRights(repo, callOptions(context)),
     staleTime: 60_000,
   });
 

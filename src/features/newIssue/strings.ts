@@ -22,7 +22,6 @@ export const t = defineStrings('newIssue', {
   confirmDiscard: 'Discard',
   needsRepository: 'Choose a repository first',
   needsTitle: 'Enter a title',
-  titleTooLong: 'Use at most {{limit}} characters; this has {{length}}',
   needsPush: 'Needs write access to this repository',
   issuesOff: 'This repository does not take issues here',
   carriedOver: 'This draft was started for {{repo}}',

@@ -41,7 +41,6 @@ export const t = defineStrings('thread', {
   openRepository: 'Open repository',
   title: 'Title',
   titleMissing: 'Enter a title',
-  titleTooLong: 'At most {{count}} characters',
   save: 'Save',
   cancel: 'Cancel',
 

@@ -21,6 +21,7 @@ export const t = defineStrings('triage', {
   anyOwner: 'Any owner',
   anyRepo: 'Any repository',
   anyLabel: 'Any label',
+  noReviewsOfIssues: 'Only pull requests have reviews',
   noReviewsInRepo: 'The forge cannot list review requests for one repository',
   ownerFromRepo: 'The repository already settles the owner',
   commaInLabel: 'The forge cannot filter by a name with a comma',

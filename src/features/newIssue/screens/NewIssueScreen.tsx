@@ -16,10 +16,11 @@ import {
 } from '@/components';
 import { RepositorySheet } from '@/components/item';
 import { NEW_ISSUE_KEY, type IssueDraft } from '@/domain/issueDraft';
-import { TITLE_LIMIT, titleLength } from '@/domain/itemChange';
+import { mayTriage } from '@/domain/itemRights';
 import type { Repository } from '@/domain/repository';
 import { failureText } from '@/locales/failures';
 import { rightsText } from '@/locales/rights';
+import { titleTooLong } from '@/locales/titleLimit';
 import { repositoryQuery } from '@/queries/repository';
 import { useWriteBlock } from '@/queries/useAccount';
 import { useWasAttempted } from '@/queries/useDraft';
@@ -38,9 +39,7 @@ function whyNoIssues(repository: Repository | undefined): string | undefined {
 }
 
 function titleError(title: string, wasSubmitted: boolean): string | undefined {
-  const length = titleLength(title);
-  if (length > TITLE_LIMIT) return t('titleTooLong', { limit: TITLE_LIMIT, length });
-  return wasSubmitted && length === 0 ? t('needsTitle') : undefined;
+  return wasSubmitted && title.trim() === '' ? t('needsTitle') : titleTooLong(title);
 }
 
 async function discard(): Promise<void> {
@@ -61,8 +60,8 @@ export function NewIssueScreen({ repo: askedRepo }: { repo?: string }) {
   const [wasSubmitted, setSubmitted] = useState(false);
   const titleInput = useRef<TextInput>(null);
 
-  const mayTriage = repository?.canPush ?? true;
-  const draft = mayTriage ? whole : { ...whole, assignees: [], labels: [] };
+  const hasRight = !repository || mayTriage(repository, 'issue');
+  const draft = hasRight ? whole : { ...whole, assignees: [], labels: [] };
   const set = (fields: Partial<IssueDraft>) => change((current) => ({ ...current, ...fields }));
   const stopPicking = () => setPicking(null);
 
@@ -119,7 +118,7 @@ export function NewIssueScreen({ repo: askedRepo }: { repo?: string }) {
         <BodyField repo={repo} text={draft.body} editable={!busy} onChange={(body) => set({ body })} />
         <PeopleAndLabels
           draft={draft}
-          blockedBy={repo === '' ? t('needsRepository') : mayTriage ? undefined : t('needsPush')}
+          blockedBy={repo === '' ? t('needsRepository') : hasRight ? undefined : t('needsPush')}
           onChange={set}
         />
         {error && <FailureNotice error={error} />}

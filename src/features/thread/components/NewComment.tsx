@@ -5,6 +5,7 @@ import { Chip } from '@/components';
 import { editWithUndo } from '@/components/item';
 import { commentDraftKey } from '@/domain/comment';
 import { isFailure } from '@/domain/failure';
+import { mayTriage } from '@/domain/itemRights';
 import { failureText } from '@/locales/failures';
 import { sendComment, useOutgoing } from '@/queries/threadChanges';
 import { useDraft, useWasAttempted } from '@/queries/useDraft';
@@ -46,7 +47,8 @@ export function NewComment({ thread }: { thread: LoadedThread }) {
     }
     if (hasText && failure) return <ComposerNotice tone="error" title={t('notSent')} detail={reason} />;
     if (!item.locked || repository?.archived) return null;
-    return <ComposerNotice tone="warning" title={t(repository?.canPush ? 'lockedButAllowed' : 'locked')} />;
+    const isAllowed = repository && mayTriage(repository, item.kind);
+    return <ComposerNotice tone="warning" title={t(isAllowed ? 'lockedButAllowed' : 'locked')} />;
   }
 
   return (

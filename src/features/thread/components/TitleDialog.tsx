@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, Dialog, TextField } from '@/components';
 import { editWithUndo } from '@/components/item';
 import type { Item } from '@/domain/item';
-import { TITLE_LIMIT, titleLength } from '@/domain/itemChange';
+import { titleTooLong } from '@/locales/titleLimit';
 import { useDraft } from '@/queries/useDraft';
 import { t } from '../strings';
 
@@ -21,8 +21,8 @@ export function TitleDialog({ item, blockedBy, onClose }: Props) {
   function save() {
     const title = typed.replace(/\s*[\r\n]+\s*/g, ' ').trim();
     if (blockedBy) return;
-    if (!title) return setError(t('titleMissing'));
-    if (titleLength(title) > TITLE_LIMIT) return setError(t('titleTooLong', { count: TITLE_LIMIT }));
+    const problem = title ? titleTooLong(title) : t('titleMissing');
+    if (problem) return setError(problem);
     onClose();
     const forget = () => setDraft((current) => (current === draft ? null : current));
     if (title === item.title) forget();

@@ -59,7 +59,10 @@ function Chips({ filters }: Props) {
         {toggle('created')}
         {toggle('assigned')}
         {toggle('mentioned')}
-        {filter.kind === 'pull' && toggle('reviewRequested', filter.repo && t('noReviewsInRepo'))}
+        {toggle(
+          'reviewRequested',
+          filter.kind === 'issue' ? t('noReviewsOfIssues') : filter.repo && t('noReviewsInRepo'),
+        )}
         {picker('label')}
         {!fixedRepo && picker('repo', filter.reviewRequested && t('noReviewsInRepo'))}
         {!fixedRepo && picker('owner', filter.repo && t('ownerFromRepo'))}

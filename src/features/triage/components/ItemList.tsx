@@ -22,6 +22,7 @@ import { useListChoices } from '../choices';
 import { useBulkEdit } from '../hooks/useBulkEdit';
 import { useItemRows } from '../hooks/useItemRows';
 import { useReadAhead } from '../hooks/useReadAhead';
+import { useRefusal } from '../hooks/useRefusal';
 import { useSelection } from '../hooks/useSelection';
 import { t } from '../strings';
 import { BulkReport } from './BulkReport';
@@ -61,6 +62,7 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
   const { list, found, scope } = useItemRows(filter, text);
   const { ids, ...selection } = useSelection(scope);
   const bulk = useBulkEdit();
+  const refusal = useRefusal(list.rows);
   useReadAhead(filter, list.rows);
   useImperativeHandle(ref, () => ({ refresh: list.refresh }));
 
@@ -96,13 +98,14 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
         showsState={item.state !== filter.state}
         selecting={ids !== null}
         marked={ids ? ids.has(item.id) : itemKey(item) === openedKey}
-        blockedBy={blockedBy}
+        stateBlockedBy={blockedBy ?? refusal('state', item)}
+        assignBlockedBy={blockedBy ?? refusal('triage', item)}
         canWait={index >= drawnFirst}
         onPress={press}
         onLongPress={longPress}
       />
     ),
-    [blockedBy, drawnFirst, filter.state, ids, longPress, me, openedKey, press, showsRepo],
+    [blockedBy, drawnFirst, filter.state, ids, longPress, me, openedKey, press, refusal, showsRepo],
   );
 
   function empty() {
@@ -160,6 +163,7 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
               items={list.rows.filter(({ id }) => ids.has(id))}
               state={filter.state}
               blockedBy={blockedBy}
+              refusal={refusal}
               onEdit={bulk.run}
               onSelectAll={() => selection.select(list.rows)}
               onStop={selection.stop}

@@ -40,7 +40,8 @@ interface Props {
   selecting: boolean;
   /** Selected, or open in the pane beside the list. */
   marked: boolean;
-  blockedBy: string | undefined;
+  stateBlockedBy: string | undefined;
+  assignBlockedBy: string | undefined;
   /** It is out of sight, so it may keep what it shows until the rows in sight are drawn. */
   canWait: boolean;
   onPress: (item: Item) => void;
@@ -75,7 +76,7 @@ function assignAction(item: Item, me: Person, blockedBy?: string): SwipeAction {
 }
 
 function ItemCard(props: Props) {
-  const { item, me, showsRepo, showsState, selecting, marked, blockedBy } = props;
+  const { item, me, showsRepo, showsState, selecting, marked } = props;
   const { labels, assignees, commentsCount } = item;
   const styles = useStyles();
   const unread = useIsUnread(item);
@@ -88,8 +89,8 @@ function ItemCard(props: Props) {
   return (
     <SwipeRow
       id={item.id}
-      left={selecting ? null : assignAction(item, me, blockedBy)}
-      right={selecting ? null : stateAction(item, blockedBy)}
+      left={selecting ? null : assignAction(item, me, props.assignBlockedBy)}
+      right={selecting ? null : stateAction(item, props.stateBlockedBy)}
     >
       <Card
         selected={marked}

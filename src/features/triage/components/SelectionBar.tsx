@@ -14,6 +14,7 @@ import { labelsQuery } from '@/queries/itemChoices';
 import { defineStyles, space } from '@/styles';
 
 import type { BulkEdit, ChangeFor } from '../hooks/useBulkEdit';
+import type { Refusal } from '../hooks/useRefusal';
 import { t } from '../strings';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
   /** The list's state, which decides between Close and Reopen. */
   state: ItemState;
   blockedBy: string | undefined;
+  refusal: Refusal;
   onEdit: BulkEdit['run'];
   onSelectAll: () => void;
   onStop: () => void;
@@ -42,14 +44,21 @@ function sharedBy<Value>(sets: Value[][], keyOf: (value: Value) => string): Valu
   return first.filter((value) => rest.every((set) => set.some((other) => keyOf(other) === keyOf(value))));
 }
 
-export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onStop }: Props) {
+export function SelectionBar({ items, state, blockedBy, refusal, onEdit, onSelectAll, onStop }: Props) {
   const styles = useStyles();
   const [picking, setPicking] = useState<'labels' | 'assignees' | null>(null);
   const sheet = { repos: [...new Set(items.map(({ repo }) => repo))], onClose: () => setPicking(null) };
 
   function edit(changeFor: ChangeFor, words: Parameters<Props['onEdit']>[2] = 'changedMany') {
     onStop();
-    void onEdit(items, changeFor, words);
+    const deed = words === 'changedMany' ? 'triage' : 'state';
+    void onEdit(items, (item) => refusal(deed, item) ?? changeFor(item), words);
+  }
+
+  /** An action stays open while it can change one item. The others are then listed as failed. */
+  function whyNot(deed: Parameters<Refusal>[0]): string | undefined {
+    const reasons = items.map((item) => refusal(deed, item));
+    return blockedBy ?? (reasons.every(Boolean) ? (reasons[0] ?? t('noneSelected')) : undefined);
   }
 
   const closes = items.length > 0 ? items.some((item) => item.state === 'open') : state === 'open';
@@ -59,6 +68,7 @@ export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onS
       caption: t(closes ? 'close' : 'reopen'),
       icon: closes ? CircleCheck : RotateCcw,
       hue: closes ? 'closed' : 'open',
+      blockedBy: whyNot('state'),
       onPress: () =>
         edit(
           () => ({ type: 'state', state: closes ? 'closed' : 'open' }),
@@ -70,6 +80,7 @@ export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onS
       caption: t('assign'),
       icon: UserPlus,
       hue: 'accent',
+      blockedBy: whyNot('triage'),
       onPress: () => setPicking('assignees'),
     },
     {
@@ -77,10 +88,10 @@ export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onS
       caption: t('labels'),
       icon: Tag,
       hue: 'warning',
+      blockedBy: whyNot('triage'),
       onPress: () => setPicking('labels'),
     },
   ];
-  const whyNot = blockedBy ?? (items.length === 0 ? t('noneSelected') : undefined);
 
   return (
     <View style={styles.bar}>
@@ -91,7 +102,7 @@ export function SelectionBar({ items, state, blockedBy, onEdit, onSelectAll, onS
         </Text>
         <Button kind="plain" label={t('selectAll')} onPress={onSelectAll} />
       </View>
-      <ActionStrip actions={actions.map((action) => ({ ...action, blockedBy: whyNot }))} />
+      <ActionStrip actions={actions} />
       {picking === 'labels' && (
         <LabelSheet
           {...sheet}

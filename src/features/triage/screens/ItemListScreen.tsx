@@ -34,12 +34,7 @@ export function ItemListScreen({ kind, renderDetail }: Props) {
   return (
     <SplitView
       list={
-        <Screen
-          root
-          title={t(`${kind}Title`)}
-          actions={kind === 'issue' ? [newIssue] : []}
-          onRefresh={() => list.current?.refresh()}
-        >
+        <Screen root title={t(`${kind}Title`)} actions={[newIssue]} onRefresh={() => list.current?.refresh()}>
           <ItemList ref={list} kind={kind} opened={opened} onOpen={wide ? setOpened : openItem} />
         </Screen>
       }
