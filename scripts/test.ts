@@ -27,9 +27,11 @@ async function main() {
   await check('Formatting', 'prettier --check --log-level warn .');
   await check('Linter', 'npm run -s lint');
   await check('Types', 'npm run -s typecheck');
-  await check('Jest on Node, iOS and Android', `jest --maxWorkers ${Math.min(availableParallelism(), 4)}`);
+  const workers = Math.min(availableParallelism(), 4);
+  const leftOut = gitea ? '' : ' --testPathIgnorePatterns .gitea.test.ts';
+  await check('Jest on Node, iOS and Android', `jest --maxWorkers ${workers}${leftOut}`);
 
-  if (!gitea) skip('Contract tests on Gitea and browser tests', `Gitea was not found. ${howToGetGitea}`);
+  if (!gitea) skip('Jest tests on Gitea and browser tests', `Gitea was not found. ${howToGetGitea}`);
   if (!chromium) skip('Browser tests', `Chromium was not found. ${howToGetChromium}`);
   if (gitea && chromium && (await check('Browser build', 'npm run -s build:web'))) {
     await check('Browser tests', 'playwright test');

@@ -54,7 +54,6 @@ export const t = defineStrings('thread', {
   textKept: 'Your text is kept.',
   locked: 'This conversation is locked. Only collaborators can comment.',
   archived: 'This repository is archived, so nothing in it can change.',
-  notWriter: 'Needs write access to this repository',
   lockedButAllowed: 'This conversation is locked. You can comment as a collaborator.',
   stillSending: 'Wait until your comment is sent',
 

@@ -1,5 +1,6 @@
 import { obstacleTo, type ItemDeed } from '@/domain/itemRights';
 import { failureText } from '@/locales/failures';
+import { rightsText } from '@/locales/rights';
 import { useMe, useWriteBlock } from '@/queries/useAccount';
 import { t } from '../strings';
 import type { LoadedThread } from './useThread';
@@ -10,6 +11,7 @@ export function useBlockedBy({ item, repository }: Pick<LoadedThread, 'item' | '
   const writeBlock = useWriteBlock('issue');
   return (deed: ItemDeed): string | undefined => {
     const obstacle = obstacleTo(deed, item, repository, me.id);
+    if (obstacle === 'notWriter') return rightsText(obstacle);
     return obstacle ? t(obstacle) : writeBlock;
   };
 }

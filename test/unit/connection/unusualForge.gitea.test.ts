@@ -4,13 +4,11 @@ import { readAllPages } from '@/domain/paging';
 import { createClient, eventually } from '../../forge/client';
 import { password, siteAdmin } from '../../forge/forge';
 import { startGitea } from '../../forge/gitea';
-import { findGitea } from '../../forge/programs';
 import { toBase64, unique } from '../../forge/seed';
 import { faults } from '../../relay/relay';
 import { createWorld, type World } from './harness';
 
-// `npm test` says so when there is no Gitea, and fails under CI.
-(findGitea() ? describe : describe.skip)('on a real Gitea with pages of 10', () => {
+describe('on a real Gitea with pages of 10', () => {
   let forge, app, world: World;
   const open = (title, body = '') =>
     app.openIssue({ repo: world.repo.fullName, title, body, assignees: [], labels: [] });
