@@ -36,7 +36,7 @@ export function SwipeRow({ id, left, right, children }: Props) {
     [leftLabel, rightLabel, row],
   );
 
-  // A browser has no screen-reader actions, so there the buttons always wait at the card's edges.
+  // A browser has no screen-reader actions, so there the buttons always wait beneath the card.
   const button = (at: Side, action?: SwipeAction | null) =>
     action && (side === at || Platform.OS === 'web') ? (
       <EdgeButton
@@ -85,11 +85,7 @@ function EdgeButton({ side, action, shown, ...handlers }: EdgeButtonProps) {
   return (
     <>
       {shown && <View style={[styles.ground, { backgroundColor }]} />}
-      <Tap
-        {...handlers}
-        aria-label={action.label}
-        style={[styles.edge, styles[side], !shown && styles.sliver]}
-      >
+      <Tap {...handlers} aria-label={action.label} style={[styles.edge, styles[side]]}>
         {shown && (
           <>
             <Icon glyph={action.icon} ink="onHue" />
@@ -114,8 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  left: { left: -1 },
-  right: { right: -1 },
-  // Assistive tools click a control's middle, so that must lie beside the card and not beneath it.
-  sliver: { width: 1 },
+  left: { left: 0 },
+  right: { right: 0 },
 });

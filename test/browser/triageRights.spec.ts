@@ -47,10 +47,12 @@ test('a reader is told why before anything is sent, and a triage team may act', 
   expect(home.seen({ method: 'PATCH', path: `${shed.path}/issues` })).toEqual([]);
 });
 
-test("both lists have the same controls, and a row's own can be clicked", async ({ repo, alice, signIn }) => {
+test("both lists have the same controls, and a row's own can be reached", async ({ repo, alice, signIn }) => {
   await repo.createIssue('Hose');
   const page = await signIn('/issues');
   await expect(button(page, 'Review requested')).toBeDisabled();
+  // Focus slides the card off the button.
+  await button(page, 'Close #1').focus();
   await button(page, 'Close #1').click();
   await expect.poll(() => alice.get(`${repo.path}/issues/1`)).toMatchObject({ state: 'closed' });
   await tab(page, 'Pull requests').click();
