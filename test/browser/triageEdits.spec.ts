@@ -65,7 +65,14 @@ test('a swipe closes at once on every list and count, and Undo takes it back', a
   await expectRows(page, 'Three');
 });
 
-test('edits keep what others added, and roll back with the reason', async ({ repo, alice, bob, signIn }) => {
+test('edits keep what others added, and roll back with the reason', async ({
+  repo,
+  alice,
+  bob,
+  home,
+  away,
+  signIn,
+}) => {
   const low = await repo.createLabel('priority/low', '#00aa00', { exclusive: true });
   await repo.createLabel('priority/high', '#aa0000', { exclusive: true });
   const bug = await repo.createLabel('bug');
@@ -74,6 +81,8 @@ test('edits keep what others added, and roll back with the reason', async ({ rep
   await theirs.addCollaborator(alice, 'read');
   await theirs.createIssue('Not mine');
   await theirs.as(alice).createIssue('Reported');
+  // While the rights in a repository are unknown, the forge decides.
+  for (const relay of [home, away]) relay.fail(faults.json(500, { message: 'Busy' }), { path: /\/theirs$/ });
   const page = await signIn('/issues');
   await expect(row(page, 'Hose')).toBeVisible();
 

@@ -1,5 +1,5 @@
-import { button, expect, swipe, test } from './support';
-import { choice, row, shown, tab } from './support/rows';
+import { button, expect, shown, swipe, test } from './support';
+import { choice, row, tab } from './support/rows';
 
 test('a reader is told why before anything is sent, and a triage team may act', async ({
   alice,
