@@ -1,5 +1,4 @@
 import { queryOptions } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { searchItems } from '@/api/items';
 import type { Item } from '@/domain/item';
@@ -9,6 +8,7 @@ import { currentServer } from '@/stores/server';
 import { countShift, isEditedSince, ledgerStore } from './itemLedger';
 import { callOptions } from './prefetch';
 import { useMe } from './useAccount';
+import { useLedger } from './useLedger';
 
 const editsAtRest = () =>
   new Promise<void>((resolve) => {
@@ -41,7 +41,7 @@ export function useLiveCount(
 ): number | undefined {
   const matches = filterTest(filter, useMe().id);
   const { data, dataUpdatedAt } = count;
-  return useStore(ledgerStore, (ledger) =>
+  return useLedger((ledger) =>
     data === undefined
       ? undefined
       : Math.max(0, data + countShift(dataUpdatedAt, ledger, (item) => matches(item) && mayBelong(item))),

@@ -41,6 +41,7 @@ export interface PagedList<Row> {
   refresh(): Promise<unknown>;
 }
 
+const DRAW_FIRST_MS = 50;
 const NO_ROWS: never[] = [];
 
 const sourceOf = <Row>(spec: ListSpec<Row>, options: CallOptions): PageSource<Row> => ({
@@ -66,6 +67,8 @@ export function listQuery<Row>(spec: ListSpec<Row>) {
     meta: { save: spec.save ?? firstPagesOf },
     async queryFn(context) {
       const source = sourceOf(spec, callOptions(context));
+      // Starting a request takes time that the saved rows can use to draw.
+      if (held()) await new Promise((resolve) => setTimeout(resolve, DRAW_FIRST_MS));
       const fresh = await readFirstPages(source, Math.min(held()?.pages ?? 1, KEPT_PAGES));
       return keepTail(source, fresh, held());
     },

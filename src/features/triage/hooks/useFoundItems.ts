@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { useSettled } from '@/components/item';
 import { knownBases } from '@/connection/addresses';
@@ -8,10 +7,11 @@ import type { Item } from '@/domain/item';
 import { filterTest, isDecidable, type ItemFilter } from '@/domain/itemFilter';
 import { answersLookup, lookupIn, newestCopies, wordsTest } from '@/domain/itemSearch';
 import { joinRows } from '@/domain/paging';
-import { ledgerStore, liveItem } from '@/queries/itemLedger';
+import { liveItem } from '@/queries/itemLedger';
 import { itemList, savedLists } from '@/queries/itemLists';
 import { lookupQuery } from '@/queries/itemLookup';
 import { useIsOffline, useMe } from '@/queries/useAccount';
+import { useLedger } from '@/queries/useLedger';
 import { usePagedQuery, type PagedList } from '@/queries/usePagedQuery';
 
 export interface FoundItems extends PagedList<Item> {
@@ -37,7 +37,7 @@ export function useFoundItems(
 ): FoundItems | null {
   const myId = useMe().id;
   const offline = useIsOffline();
-  const ledger = useStore(ledgerStore);
+  const ledger = useLedger();
   const asked = useSettled(text);
   const isTyped = text !== '';
   const isAsked = isTyped && asked === text;

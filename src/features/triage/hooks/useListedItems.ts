@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import type { Item } from '@/domain/item';
 import { filterTest, isDecidable, placeAmong, type ItemFilter } from '@/domain/itemFilter';
 import { itemCountQuery, useLiveCount } from '@/queries/itemCounts';
-import { itemsEditedSince, ledgerStore, liveItem } from '@/queries/itemLedger';
+import { itemsEditedSince, liveItem } from '@/queries/itemLedger';
 import { itemList, listAskedAt } from '@/queries/itemLists';
 import { useMe } from '@/queries/useAccount';
+import { useLedger } from '@/queries/useLedger';
 import { usePagedQuery, type PagedList } from '@/queries/usePagedQuery';
 
 /** The forge's list with the edits made since it was read. `held` rows stay although they no longer belong. */
 export function useListedItems(filter: ItemFilter, held: Item[]): PagedList<Item> {
   const myId = useMe().id;
   const list = usePagedQuery(itemList(filter));
-  const ledger = useStore(ledgerStore);
+  const ledger = useLedger();
   const { rows: read, hasMore } = list;
 
   const rows = useMemo(() => {
