@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, size, softOf, space, usePalette, type Hue } from '@/styles';
 import { BlockedReasons } from './BlockedReasons';
 import { Icon, type Glyph } from './Icon';
+import { memoControl } from './memoControl';
 import { Spinner } from './Spinner';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -21,31 +22,35 @@ export interface StripAction {
 /** What an action takes at its full width. With less for each, they narrow to stay on one line. */
 const FULL_WIDTH = 64;
 
-export function ActionStrip({ actions }: { actions: StripAction[] }) {
+const StripKey = memoControl(function StripKey(props: StripAction & { crowded: boolean }) {
+  const { icon, label, caption = label, hue, onPress, busy, disabled, blockedBy, crowded } = props;
   const palette = usePalette();
+  return (
+    <Tap
+      aria-label={label}
+      aria-busy={busy}
+      accessibilityHint={blockedBy ?? undefined}
+      disabled={Boolean(disabled || blockedBy)}
+      style={[styles.action, crowded && styles.narrowAction]}
+      onPress={() => !busy && onPress()}
+    >
+      <View style={[styles.key, crowded && styles.narrowKey, { backgroundColor: palette[softOf(hue)] }]}>
+        {busy ? <Spinner ink={hue} /> : <Icon glyph={icon} ink={hue} />}
+      </View>
+      <Text variant="caption" ink="muted" centered maxFontSizeMultiplier={1.5} style={styles.caption}>
+        {caption}
+      </Text>
+    </Tap>
+  );
+});
+
+export function ActionStrip({ actions }: { actions: StripAction[] }) {
   const crowded = useWindowDimensions().width < actions.length * FULL_WIDTH;
   return (
     <View>
       <View style={styles.strip}>
-        {actions.map(({ icon, label, caption = label, hue, onPress, busy, disabled, blockedBy }, index) => (
-          <Tap
-            key={index}
-            aria-label={label}
-            aria-busy={busy}
-            accessibilityHint={blockedBy ?? undefined}
-            disabled={Boolean(disabled || blockedBy)}
-            style={[styles.action, crowded && styles.narrowAction]}
-            onPress={() => !busy && onPress()}
-          >
-            <View
-              style={[styles.key, crowded && styles.narrowKey, { backgroundColor: palette[softOf(hue)] }]}
-            >
-              {busy ? <Spinner ink={hue} /> : <Icon glyph={icon} ink={hue} />}
-            </View>
-            <Text variant="caption" ink="muted" centered maxFontSizeMultiplier={1.5} style={styles.caption}>
-              {caption}
-            </Text>
-          </Tap>
+        {actions.map((action, index) => (
+          <StripKey key={index} {...action} crowded={crowded} />
         ))}
       </View>
       <BlockedReasons actions={actions} align="center" />

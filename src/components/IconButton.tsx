@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, size, usePalette, type Ink } from '@/styles';
 import { Icon, type Glyph } from './Icon';
+import { memoControl } from './memoControl';
 import { showNote } from './notes';
 import { Spinner } from './Spinner';
 import { Tap } from './Tap';
@@ -20,7 +21,7 @@ export interface IconAction {
   blockedBy?: string | null;
 }
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   icon,
   label,
   onPress,
@@ -59,7 +60,7 @@ export function IconButton({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

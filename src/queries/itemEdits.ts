@@ -7,6 +7,7 @@ import { ForgeError } from '@/domain/failure';
 import { itemKey, type Item } from '@/domain/item';
 import { inverseOf, type ItemChange } from '@/domain/itemChange';
 
+import { afterDraw } from './afterDraw';
 import { queryClient } from './client';
 import { confirmedItem, isNews, ledgerStore, liveItem, withCopy, withLanded } from './itemLedger';
 
@@ -52,9 +53,7 @@ export function editItem(given: Item, change: ItemChange): ItemEdit {
 
   // As a mutation it keeps prefetching out of its way.
   const mutation = queryClient.getMutationCache().build(queryClient, { mutationFn: send, gcTime: 0 });
-  const done = (lastEditOf.get(key) ?? Promise.resolve()).then(() =>
-    inTurn(() => mutation.execute(undefined)),
-  );
+  const done = (lastEditOf.get(key) ?? afterDraw()).then(() => inTurn(() => mutation.execute(undefined)));
   const settled: Promise<unknown> = done
     .catch(() => {})
     .then(() => lastEditOf.get(key) === settled && lastEditOf.delete(key));

@@ -14,6 +14,7 @@ import {
   type PageSource,
 } from '@/domain/paging';
 
+import { afterDraw } from './afterDraw';
 import { queryClient } from './client';
 import { callOptions } from './prefetch';
 import { useForgeQuery } from './useForgeQuery';
@@ -41,7 +42,6 @@ export interface PagedList<Row> {
   refresh(): Promise<unknown>;
 }
 
-const DRAW_FIRST_MS = 50;
 const NO_ROWS: never[] = [];
 
 const sourceOf = <Row>(spec: ListSpec<Row>, options: CallOptions): PageSource<Row> => ({
@@ -67,8 +67,7 @@ export function listQuery<Row>(spec: ListSpec<Row>) {
     meta: { save: spec.save ?? firstPagesOf },
     async queryFn(context) {
       const source = sourceOf(spec, callOptions(context));
-      // Starting a request takes time that the saved rows can use to draw.
-      if (held()) await new Promise((resolve) => setTimeout(resolve, DRAW_FIRST_MS));
+      if (held()) await afterDraw();
       const fresh = await readFirstPages(source, Math.min(held()?.pages ?? 1, KEPT_PAGES));
       return keepTail(source, fresh, held());
     },

@@ -2,6 +2,7 @@ import { isFailure } from '@/domain/failure';
 import type { Item } from '@/domain/item';
 import type { ItemChange } from '@/domain/itemChange';
 import { failureSentence } from '@/locales/failures';
+import { afterDraw } from '@/queries/afterDraw';
 import { editItem, type ItemEdit } from '@/queries/itemEdits';
 
 import { showNote, showUndoNote, withdrawUndoNote } from '../notes';
@@ -34,6 +35,8 @@ function describe({ number }: Item, change: ItemChange): string {
 
 /** Makes a change with a note that offers Undo, or that says why it failed. Resolves to whether it landed. */
 export function editWithUndo(item: Item, change: ItemChange): Promise<boolean> {
+  // Asked for first, so that it is up before the edit can fail and withdraw it.
+  void afterDraw().then(() => showUndoNote(describe(item, change), undo));
   const edit = editItem(item, change);
   const undo = () => void watch(edit.undo());
 
@@ -50,6 +53,5 @@ export function editWithUndo(item: Item, change: ItemChange): Promise<boolean> {
     }
   }
 
-  showUndoNote(describe(item, change), undo);
   return watch(edit);
 }
