@@ -8,6 +8,7 @@ import { useBottomBars } from '@/components/notes';
 import { readingColumn } from '@/components/placement';
 import { useUnreadCount } from '@/queries/counts';
 import { defineStyles, radius, size } from '@/styles';
+import { RefreshLine } from './RefreshLine';
 import { t } from './strings';
 import { tabs } from './tabs';
 
@@ -33,6 +34,7 @@ export function TabBar({ current, onPress }: Props) {
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom }, typing && styles.away]}>
+      <RefreshLine />
       <View role="tablist" aria-label={t('tabs')} style={styles.tabs}>
         {tabs.map((tab) => (
           <TabButton

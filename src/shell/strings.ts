@@ -1,6 +1,7 @@
 import { defineStrings } from '@/locales/defineStrings';
 
 export const t = defineStrings('shell', {
+  refreshing: 'Updating saved data',
   tabs: 'Main sections',
   dashboard: 'Dashboard',
   issues: 'Issues',

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/device/storage';
 
 /** Raise it when the shape of anything cached changes: an outdated cache is dropped, never migrated. */
-const FORMAT = '2';
+const FORMAT = '1';
 const FORMAT_KEY = '#format';
 const INDEX_KEY = '#index';
 

@@ -82,9 +82,10 @@ test('offline, saved data opens a week later, and the bar clears by itself', asy
   await context.setOffline(false);
   await expect(shown(page, 'Offline, showing saved data')).toHaveCount(0);
 
-  await Promise.all([home.refuse(), away.refuse()]);
+  for (const relay of [home, away]) relay.fail(faults.hang());
   await page.clock.setSystemTime(Date.now() + 8 * 24 * 3_600_000);
   await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Updating saved data' })).toBeVisible();
   await expect(shown(page, 'Offline, showing saved data')).toBeVisible();
   await expect(shown(page, 'Stake the tomatoes')).toBeVisible();
 
