@@ -52,7 +52,18 @@ const missingOnHermes = [
 ].map((entry) => ({ ...entry, message: "The phone's engine lacks this." }));
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'dist-native/', '.tools/', '.expo/', 'ios/', 'android/', '**/generated/'] },
+  {
+    ignores: [
+      'dist/',
+      'dist-native/',
+      'test-results/',
+      '.tools/',
+      '.expo/',
+      'ios/',
+      'android/',
+      '**/generated/',
+    ],
+  },
   expo,
   { settings: { 'import/resolver': { typescript: true, node: true } } },
   {
