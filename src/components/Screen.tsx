@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { use, useCallback, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '@/styles';
 import { BlockedReasons } from './BlockedReasons';

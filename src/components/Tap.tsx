@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { defineStyles } from '@/styles';
+import { pressOnRelease } from './pressOnRelease';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -31,6 +32,7 @@ function PlainTap({ style, feedback, toggled, ...rest }: TapProps & { feedback: 
   return (
     <Pressable
       role="button"
+      {...pressOnRelease(rest)}
       {...(toggled !== undefined && { [toggleState]: toggled })}
       {...rest}
       style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && pressedStyle]}
@@ -47,6 +49,7 @@ function ShrinkingTap({ style, ...rest }: TapProps) {
   return (
     <AnimatedPressable
       role="button"
+      {...pressOnRelease(rest)}
       {...rest}
       style={[style, { transform: [{ scale }] }, rest.disabled && styles.disabled]}
       onPressIn={(event) => {

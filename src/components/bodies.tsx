@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from './keyboard';
 import { space } from '@/styles';
 import { usePullToRefresh } from './usePullToRefresh';
 

@@ -9,7 +9,7 @@ export { Field, TextField } from './Field';
 export { Icon, type Glyph } from './Icon';
 export { IconButton, type IconAction } from './IconButton';
 export { Input } from './Input';
-export { goBack, openTarget, useLeaveModalFor } from './navigation';
+export { goBack, openTarget, useLeaveModalFor, useOpenItem } from './navigation';
 export { showFailure, showNote, showUndoNote } from './notes';
 export { FailureNotice, Notice } from './Notice';
 export { ListGap, PagedList } from './PagedList';

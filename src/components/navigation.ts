@@ -1,5 +1,6 @@
-import { router, useNavigationContainerRef, type Href } from 'expo-router';
-import { routeTo, type Target } from '@/domain/target';
+import { router, useNavigation, useNavigationContainerRef, type Href } from 'expo-router';
+import type { Item } from '@/domain/item';
+import { routeTo, splitRepo, type Target } from '@/domain/target';
 import { serverStore } from '@/stores/server';
 
 /** Goes back, or to the start where a deep link or a reload left nothing to go back to. */
@@ -18,6 +19,19 @@ export function useLeaveModalFor() {
     const tab = tabs?.routes[tabs.index ?? 0]?.name ?? '(dashboard)';
     navigation.dispatch({ type: 'POP_TO_TOP', target: root?.key });
     router.push(`/(tabs)/${tab}${path}` as Href);
+  };
+}
+
+/** Opens an item from a screen in a tab. It names the route, since the router is slow to match a path. */
+export function useOpenItem() {
+  const navigation = useNavigation();
+  return (item: Pick<Item, 'repo' | 'number' | 'kind'>) => {
+    const [owner, repo] = splitRepo(item.repo);
+    const name = `repos/[owner]/[repo]/${item.kind}s/[number]`;
+    navigation.dispatch({
+      type: 'PUSH',
+      payload: { name, params: { owner, repo, number: String(item.number) } },
+    });
   };
 }
 

@@ -91,10 +91,3 @@ export function renderMarkdown(text: string, context: MarkdownContext): SafeHtml
   const body = sharedParser.render(text.replace(/^\uFEFF/, ''), { context });
   return new SafeHtml(`<template class="markdown">${body}</template>`);
 }
-
-/** Builds the parser and its patterns ahead of the first real text. */
-export function warmMarkdown(): void {
-  const sample =
-    '# a\n\n- [x] **b** `c` [d](e) #1 @f :+1: https://g.example <b>h</b>\n\n> i\n\n```js\nj\n```';
-  renderMarkdown(sample, { mode: 'comment', repo: 'a/b' });
-}

@@ -4,7 +4,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardProvider } from '@/components/keyboard';
 import { DialogHost } from '@/components/Dialog';
 import { NoteHost } from '@/components/NoteHost';
 import { queryClient } from '@/queries/client';

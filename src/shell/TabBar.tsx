@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '@/components/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Tap, Text } from '@/components';
 import { useBottomBars } from '@/components/notes';

@@ -1,38 +1,38 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { warmMarkdown } from '@/markup/markdown';
-import { shellDocument } from './shell';
+import { outOfSight } from '../placement';
+import { MarkdownView } from './MarkdownView';
 import { t } from './strings';
-import { Surface } from './Surface';
 
 /** Long enough for the first screen to have drawn and refreshed. */
 const delayMs = 1000;
-const ignore = () => {};
+const sample = '# a\n\n- [x] **b** `c` [d](e) #1 @f https://g.example <b>h</b> • i\n\n> j\n\n```\nk\n```';
 
 /**
- * Starts the Markdown parser and the web view's process ahead of the first thread, and keeps that process
- * alive between threads. Mount it once, behind the signed-in screens.
+ * Draws a sample out of sight, so that the parser, the fonts and the web view's process are ready for the
+ * first thread. On a phone it stays, to keep that process alive. Mount it once, behind the screens.
  */
 export function FrameWarmer() {
-  const [shell, setShell] = useState<string>();
+  const [warming, setWarming] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => {
-      warmMarkdown();
-      // A browser has no web view to start.
-      if (Platform.OS !== 'web') setShell(shellDocument(randomUUID()));
-    }, delayMs);
+    const timer = setTimeout(() => setWarming(true), delayMs);
     return () => clearTimeout(timer);
   }, []);
 
+  if (!warming) return null;
   return (
     <View aria-hidden style={styles.hidden}>
-      {shell && <Surface shell={shell} title={t('standby')} dark={false} onMessage={ignore} />}
+      <MarkdownView
+        title={t('standby')}
+        text={sample}
+        context={{ mode: 'comment', repo: 'a/b' }}
+        onSeen={() => setWarming(Platform.OS !== 'web')}
+      />
     </View>
   );
 }
 
 // With `display: 'none'`, the native view would never be created.
 const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  hidden: { ...outOfSight, position: 'absolute', width: 200, height: 200, pointerEvents: 'none' },
 });

@@ -1,24 +1,23 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { takeFrame } from './spareFrame.web';
 import type { SurfaceProps } from './surfaceProps';
 
-// A frame whose colour scheme differs from its document's is painted opaque.
-const style = { flex: 1, minHeight: 0, width: '100%', border: 0, colorScheme: 'light' };
-
-/** Without `allow-same-origin`, the page cannot reach the app or its storage. */
 export function Surface({ ref, shell, title, onMessage }: SurfaceProps) {
+  const host = useRef<HTMLDivElement>(null);
   const frame = useRef<HTMLIFrameElement>(null);
+  const receive = useEffectEvent(onMessage);
   useImperativeHandle(
     ref,
     () => ({ post: (data) => frame.current?.contentWindow?.postMessage(data, '*') }),
     [],
   );
-  useLayoutEffect(() => {
-    const listener = (event: MessageEvent) => {
-      if (event.source === frame.current?.contentWindow) onMessage(event.data);
-    };
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
-  }, [onMessage]);
 
-  return <iframe ref={frame} title={title} sandbox="allow-scripts" srcDoc={shell} style={style} />;
+  useLayoutEffect(() => {
+    const taken = takeFrame(host.current as HTMLElement, shell, (data) => receive(data));
+    frame.current = taken.element;
+    return taken.remove;
+  }, [shell]);
+  useLayoutEffect(() => frame.current?.setAttribute('title', title), [title]);
+
+  return <div ref={host} style={{ flex: 1, minHeight: 0 }} />;
 }

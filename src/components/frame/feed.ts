@@ -17,6 +17,8 @@ const defaultHeight = 100;
 /** How long one turn may render before it lets the app's thread go. */
 const turnMs = 12;
 const firstTurnMs = 30;
+/** Bars take part of the window, and estimates are low, so this much of its height fills the frame. */
+const firstShare = 0.55;
 
 const heightOf = (block: FrameBlock) => Math.max(block.estimatedHeight ?? defaultHeight, 1);
 const render = (block: FrameBlock): BlockHtml => [block.key, String(block.version), block.html().toString()];
@@ -88,7 +90,7 @@ export class BlockFeed {
     for (const block of this.blocks.slice(Math.max(first, 0))) {
       rendered.push(render(block));
       height += heightOf(block);
-      if (height >= this.screenHeight || Date.now() > deadline) break;
+      if (height >= this.screenHeight * firstShare || Date.now() > deadline) break;
     }
     return rendered;
   }

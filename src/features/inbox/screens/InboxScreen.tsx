@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,10 +13,11 @@ import {
   SplitView,
   Text,
   useIsWide,
+  openTarget,
+  useOpenItem,
 } from '@/components';
 import { itemOf, subjectKey, type InboxItem } from '@/domain/inbox';
 import { itemKey } from '@/domain/item';
-import { routeTo } from '@/domain/target';
 import { repositoryName } from '@/locales/notifications';
 import { listingOf } from '@/queries/inboxLists';
 import { markRead } from '@/queries/inboxMarks';
@@ -59,6 +59,7 @@ export function InboxScreen({ renderDetail }: Props) {
   const view = useView();
   const [opened, setOpened] = useState<TrailStop | null>(null);
   const [menuRow, setMenuRow] = useState<InboxItem | null>(null);
+  const openItem = useOpenItem();
   const openedKey = opened && itemKey(opened);
   const inbox = useInboxRows(view, openedKey);
   const { rows, reasons, spec } = inbox;
@@ -76,7 +77,8 @@ export function InboxScreen({ renderDetail }: Props) {
     }
     if (item) setTrail(stopsOf(rows), inbox.hasMore ? loadMore : undefined);
     if (item && wide) setOpened(item);
-    else router.push(routeTo(row.target) as Href);
+    else if (item) openItem(item);
+    else openTarget(row.target);
   }
 
   // Rows are memoised, so they get a function that never changes.

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '@/components/keyboard';
 import { ErrorState, FailureNotice, Screen, SectionTabs } from '@/components';
 import { openInBrowserAction } from '@/components/forgePage';
 import { useLinkIsDown } from '@/components/LinkBars';

@@ -3,14 +3,14 @@ import GitPullRequest from 'lucide-react-native/icons/git-pull-request';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { EmptyState, Screen, SplitView, useIsWide } from '@/components';
+import { EmptyState, Screen, SplitView, useIsWide, useOpenItem } from '@/components';
 import type { ItemKind } from '@/domain/item';
 import { useWriteBlock } from '@/queries/useAccount';
 import type { TrailStop } from '@/stores/trail';
 
 import { chosenRepo } from '../choices';
 import { ItemList, type ItemListHandle } from '../components/ItemList';
-import { openItem, openNewIssue } from '../routes';
+import { openNewIssue } from '../routes';
 import { t } from '../strings';
 
 interface Props {
@@ -22,6 +22,7 @@ interface Props {
 export function ItemListScreen({ kind, renderDetail }: Props) {
   const wide = useIsWide();
   const list = useRef<ItemListHandle>(null);
+  const openItem = useOpenItem();
   const blockedBy = useWriteBlock('issue');
   const [opened, setOpened] = useState<TrailStop | null>(null);
   const newIssue = {

@@ -1,0 +1,35 @@
+import { button, expect, htmlFrame, test } from './support';
+
+test('a touch presses once, and each thread opened by one gets a working frame', async ({
+  page,
+  signIn,
+  repo,
+}) => {
+  for (const crop of ['Beans', 'Peas']) await repo.createIssue(crop, { body: `Water the ${crop}` });
+  await signIn('/issues');
+  const chip = button(page, 'Created by me');
+  for (const pressed of ['true', 'false', 'true']) {
+    await chip.tap();
+    await expect(chip).toHaveAttribute('aria-pressed', pressed);
+  }
+
+  for (const [crop, number] of [
+    ['Beans', 1],
+    ['Peas', 2],
+  ]) {
+    // The frame that was loaded ahead is the page's only other one.
+    await expect
+      .poll(() =>
+        page
+          .locator('iframe')
+          .count()
+          .then((inPage) => page.frames().length - inPage),
+      )
+      .toBe(2);
+    await page.getByRole('button', { name: String(crop) }).tap();
+    await expect(htmlFrame(page).getByText(`Water the ${crop}`)).toBeVisible();
+    await expect(page).toHaveURL(`${repo.path}/issues/${number}`);
+    await button(page, 'Back').tap();
+    await expect(page).toHaveURL('/issues');
+  }
+});
