@@ -3,7 +3,8 @@ import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
 
-import { checkToken, signIn, signOut } from '@/connection/signIn';
+import { checkToken, signOut } from '@/connection/signIn';
+import { signInWithBaseline } from '@/poll/baseline';
 
 import { resetPhone } from '../fakes/phone';
 import { startStandIn, type StandIn } from '../memory-forge/standIn';
@@ -39,7 +40,7 @@ export async function openSignedIn({ home, away, alice }: StandIn, route = '/', 
     { endpoint: 'primary', url: home.url, headers: {} },
     { endpoint: 'fallback', url: away.url, headers: {} },
   ] as const;
-  await signIn([...addresses], await checkToken([...addresses], token));
+  await signInWithBaseline([...addresses], await checkToken([...addresses], token));
   return openApp(route);
 }
 

@@ -18,7 +18,7 @@ import {
 const standIn = withStandIn();
 const issue = '/repos/alice/garden/issues/1';
 
-const frame = () => screen.UNSAFE_getByType(HtmlFrame);
+const frame = () => screen.UNSAFE_getAllByType(HtmlFrame).find(({ props }) => props.title === 'Conversation');
 const threadHtml = () =>
   frame()
     .props.blocks.map((block) => block.html())
