@@ -65,6 +65,8 @@ export function diffQuery(item: ItemRef, revision: Revision, lineCount: number) 
     return { tooLarge: true, files: await fetchChangedFiles(item, options) };
   }
 
+  const dropFirstFiles = () => arriving.setState({ [hash]: undefined });
+
   return queryOptions<Diff>({
     queryKey,
     staleTime: ({ state }) => (state.data ? 'static' : 0),
@@ -76,15 +78,17 @@ export function diffQuery(item: ItemRef, revision: Revision, lineCount: number) 
       try {
         const diff = await read(options);
         const pull = await fetchPull(item, options);
-        if (revisionKey(pull.revision) === revisionKey(revision)) return diff;
-        queryClient.setQueryData(pullQuery(item).queryKey, pull);
-        throw new ForgeError('conflict');
-      } finally {
+        if (revisionKey(pull.revision) !== revisionKey(revision)) {
+          queryClient.setQueryData(pullQuery(item).queryKey, pull);
+          throw new ForgeError('conflict');
+        }
         // After the result has reached the screen, so that the lines never blink.
-        setTimeout(() => {
-          if (queryClient.getQueryState(queryKey)?.fetchStatus !== 'fetching')
-            arriving.setState({ [hash]: undefined });
-        }, SHOW_MORE_MS);
+        setTimeout(dropFirstFiles, SHOW_MORE_MS);
+        return diff;
+      } catch (error) {
+        // They may belong to another commit, so a second try must not show them.
+        dropFirstFiles();
+        throw error;
       }
     },
   });

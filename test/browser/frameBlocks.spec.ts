@@ -66,6 +66,19 @@ test('buttons and a pull from the top reach the app', async ({ stage, page }) =>
   await expect(stage.frame.locator('.pull.busy')).toHaveCount(0);
 });
 
+test('the place survives a new width when a scroll is heard before the resize', async ({ stage }) => {
+  const thread = comments(200).map(({ key, text }) => ({ key, text: 'Words that wrap. '.repeat(12) + text }));
+  await stage.call('thread', { comments: thread, openAt: 'c100' });
+  await expect(block(stage.frame, 'c97')).not.toBeEmpty();
+  await stage.frame.locator('main').evaluate((main) => {
+    window.scrollBy(0, 2);
+    window.dispatchEvent(new Event('scroll'));
+    main.style.width = '200px';
+    window.dispatchEvent(new Event('scroll'));
+  });
+  await expect.poll(() => topOf(block(stage.frame, 'c100'))).toBe(-2);
+});
+
 test('a page that is lost comes back near where the reader was', async ({ stage, page }) => {
   await stage.call('thread', { comments: comments(200), openAt: 'c20' });
   await expect(block(stage.frame, 'c20')).not.toBeEmpty();

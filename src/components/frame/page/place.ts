@@ -10,11 +10,13 @@ let marks: Mark[] = [];
 let pin: { element: Element; scrollY: number } | undefined;
 
 let markedScrollY = 0;
+let markedSize = '';
 let wasHidden = false;
 
 /** Under another screen, a frame has no layout and may lose its scroll offset. */
 export const isHidden = () => window.innerHeight === 0 || main.offsetWidth === 0;
 
+const sizeOfText = () => `${main.offsetWidth}x${main.offsetHeight}`;
 const topOf = (element: Element) => element.getBoundingClientRect().top + window.scrollY;
 
 /** The position among some stacked elements of the first that reaches below `y` on the screen. */
@@ -37,8 +39,15 @@ export function blocksBetween(top: number, bottom: number): HTMLElement[] {
 export function markPlace(): void {
   wasHidden ||= isHidden();
   if (wasHidden) return;
-  markedScrollY = window.scrollY;
   if (pin && Math.abs(window.scrollY - pin.scrollY) > 1) pin = undefined;
+  // After a rotation, a message or a scroll can arrive ahead of the resize event.
+  if (sizeOfText() !== markedSize) restorePlace(window.scrollY);
+  else takeMarks();
+}
+
+function takeMarks(): void {
+  markedScrollY = window.scrollY;
+  markedSize = sizeOfText();
   const visible = window.scrollY > 0 ? blocksBetween(0, window.innerHeight) : [];
   const drawn = visible.filter((block) => block.firstChild);
   const prose = drawn[0]?.querySelector('.markdown')?.children;
@@ -59,7 +68,7 @@ function restorePlace(scrollY: number): void {
     const to = mark ? from + topOf(mark.element) - mark.top : window.scrollY;
     if (Math.abs(to - window.scrollY) >= 1) window.scrollTo(window.scrollX, to);
   }
-  markPlace();
+  takeMarks();
 }
 
 export function keepingPlace(change: () => void): void {
