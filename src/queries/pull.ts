@@ -4,14 +4,18 @@ import pLimit from 'p-limit';
 import { fetchChecks, fetchMergeRules, fetchPull } from '@/api/pulls';
 import { fetchLineComments, fetchPossibleReviewers, fetchReviews } from '@/api/reviews';
 import { itemKey, type ItemRef } from '@/domain/item';
+import type { Pull } from '@/domain/pull';
 import { currentServer } from '@/stores/server';
 
-import { queryClient } from './client';
+import { queryClient, savedQueries } from './client';
 import { callOptions, prefetchOf, type Prefetch } from './prefetch';
 
-const COMMENT_READS_AT_ONCE = 4;
+const COMMENT_READS_AT_ONCE = { asked: 4, ahead: 2 };
+/** Reading ahead does not repeat what it has only just read. */
+const justRead = { staleTime: 10_000 };
 
 const keyOf = (item: ItemRef) => ['pull', itemKey(item)] as const;
+const checksKey = (item: ItemRef) => [...keyOf(item), 'checks'];
 
 export const pullQuery = (item: ItemRef) =>
   queryOptions({
@@ -30,10 +34,12 @@ export const lineCommentsQuery = (item: ItemRef) =>
   queryOptions({
     queryKey: [...keyOf(item), 'lineComments'],
     async queryFn(context) {
-      const reviews = await queryClient.fetchQuery(reviewsQuery(item));
       const options = callOptions(context);
-      const comments = await pLimit(COMMENT_READS_AT_ONCE).map(reviews, (review) =>
-        fetchLineComments(item, review, options),
+      const isAhead = options.onBytes !== undefined;
+      const reviews = await queryClient.fetchQuery({ ...reviewsQuery(item), ...(isAhead && justRead) });
+      const comments = await pLimit(COMMENT_READS_AT_ONCE[isAhead ? 'ahead' : 'asked']).map(
+        reviews,
+        (review) => fetchLineComments(item, review, options),
       );
       return comments.flat();
     },
@@ -41,8 +47,9 @@ export const lineCommentsQuery = (item: ItemRef) =>
 
 export const checksQuery = (item: ItemRef, commit: string) =>
   queryOptions({
-    queryKey: [...keyOf(item), 'checks', commit],
-    queryFn: (context) => fetchChecks(item.repo, commit, callOptions(context)),
+    queryKey: [...checksKey(item), commit],
+    queryFn: ({ signal }) =>
+      fetchChecks(item.repo, commit, callOptions({ queryKey: checksKey(item), signal })),
     enabled: commit !== '',
   });
 
@@ -60,8 +67,19 @@ export const possibleReviewersQuery = (repo: string) =>
 
 export const refreshPull = (item: ItemRef) => queryClient.invalidateQueries({ queryKey: keyOf(item) });
 
-/** What the top of a pull request's conversation shows. */
+/** The checks belong to a commit, which is known only once the pull request has been read. */
+const checksPrefetch = (item: ItemRef): Prefetch => ({
+  queryKey: checksKey(item),
+  async run() {
+    const head = savedQueries.read<Pull>(pullQuery(item).queryKey)?.revision.head;
+    if (head) await queryClient.prefetchQuery({ ...checksQuery(item, head), ...justRead });
+  },
+});
+
+/** All that a pull request adds to its conversation, so that nothing moves once that is open. */
 export const pullPrefetch = (item: ItemRef): Prefetch[] => [
-  prefetchOf(pullQuery(item)),
-  prefetchOf(reviewsQuery(item)),
+  prefetchOf({ ...pullQuery(item), ...justRead }),
+  prefetchOf({ ...reviewsQuery(item), ...justRead }),
+  checksPrefetch(item),
+  prefetchOf({ ...lineCommentsQuery(item), ...justRead }),
 ];
