@@ -4,6 +4,7 @@ import { knownBases } from '@/connection/addresses';
 import { targetOfLink } from '@/domain/forgeLink';
 import { frontMatter, inlineMath, markTasksAndAlerts, mathBlock, nameHeadings } from './extensions';
 import { html, SafeHtml } from './html';
+import { pauseBetweenBlocks, renderInSteps } from './inSteps';
 import type { MarkdownContext } from './links';
 import { linkReferences } from './references';
 import { openTag, sanitize } from './sanitize';
@@ -35,6 +36,7 @@ function addSyntax(parser: MarkdownIt): void {
     'front_matter',
     (state, start, end) => contextOf(state.env).mode !== 'comment' && frontMatter(state, start, end),
   );
+  parser.block.ruler.before('table', 'pause', pauseBetweenBlocks);
   parser.inline.ruler.after('escape', 'math', inlineMath);
   parser.core.ruler.before('inline', 'tasks_and_alerts', markTasksAndAlerts);
   parser.core.ruler.push('heading_ids', nameHeadings);
@@ -81,6 +83,9 @@ function buildParser(): MarkdownIt {
 const isTooLarge = (text: string) =>
   text.length > maxBytes || (text.length * 3 > maxBytes && new TextEncoder().encode(text).length > maxBytes);
 
+const withoutMark = (text: string) => text.replace(/^\uFEFF/, '');
+const enclose = (body: string) => new SafeHtml(`<template class="markdown">${body}</template>`);
+
 /**
  * Someone's Markdown as sanitized HTML for the frame. It comes inside a <template>, which the page unwraps:
  * no stray or unclosed tag reaches past that element, whatever the HTML parser makes of it.
@@ -88,6 +93,12 @@ const isTooLarge = (text: string) =>
 export function renderMarkdown(text: string, context: MarkdownContext): SafeHtml {
   if (isTooLarge(text)) return html`<p class="notice">${t('tooLarge')}</p>`;
   sharedParser ??= buildParser();
-  const body = sharedParser.render(text.replace(/^\uFEFF/, ''), { context });
-  return new SafeHtml(`<template class="markdown">${body}</template>`);
+  return enclose(sharedParser.render(withoutMark(text), { context }));
+}
+
+/** The same for a long text, in short steps, between which the thread is free. */
+export function* renderLongMarkdown(text: string, context: MarkdownContext): Generator<undefined, SafeHtml> {
+  if (isTooLarge(text)) return renderMarkdown(text, context);
+  sharedParser ??= buildParser();
+  return enclose(yield* renderInSteps(sharedParser, withoutMark(text), { context }));
 }

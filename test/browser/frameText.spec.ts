@@ -122,3 +122,12 @@ test('an avatar that cannot load leaves its initial', async ({ stage, home, alic
   await expect(stage.frame.locator('img')).toHaveCount(0);
   expect(otherHost.requests).toEqual([]);
 });
+
+test('a long README keeps links between its two ends, and follows a change', async ({ stage }) => {
+  const text = `[To the end][end]\n\n${'Beans climb well in the sun.\n\n'.repeat(1000)}# Harvest\n\n[end]: #harvest`;
+  await stage.call('markdown', { text, context });
+  await stage.frame.getByRole('link', { name: 'To the end' }).click();
+  await expect(stage.frame.getByRole('heading', { name: 'Harvest' })).toBeInViewport();
+  await stage.call('markdown', { text: text.replace('# Harvest', '# Frost'), context });
+  await expect(stage.frame.getByRole('heading')).toHaveText('Frost');
+});
