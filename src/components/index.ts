@@ -9,6 +9,7 @@ export { Field, TextField } from './Field';
 export { Icon, type Glyph } from './Icon';
 export { IconButton, type IconAction } from './IconButton';
 export { Input } from './Input';
+export { LongTextField } from './LongTextField';
 export { goBack, openTarget, useLeaveModalFor, useOpenItem } from './navigation';
 export { showFailure, showNote, showUndoNote } from './notes';
 export { FailureNotice, Notice } from './Notice';

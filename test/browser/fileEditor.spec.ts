@@ -162,3 +162,32 @@ test('a new file never replaces one, and its draft can be discarded', async ({ s
   await button(page, 'Discard').click();
   await expect(field(page, 'File content')).toHaveValue('');
 });
+
+test('a file of 65,000 lines is edited in parts and saved whole', async ({ signIn, alice, repo }) => {
+  const lines = Array.from({ length: 65_000 }, (_, at) => `bed ${at + 1}`);
+  await repo.commit({ 'beds.txt': lines.join('\r\n') });
+  const page = await signIn(fileRoute(repo, 'beds.txt'));
+  const content = field(page, 'File content');
+  await button(page, 'Edit').click();
+  await expect(content).toHaveValue(lines.slice(0, 500).join('\n'));
+  await content.press('ControlOrMeta+End');
+  await content.pressSequentially('!\nbeans');
+
+  await button(page, 'Part').click();
+  await field(page, 'Filter choices').fill('64,501');
+  await page.getByRole('radio', { name: 'Lines 64,501–65,000' }).click();
+  await expect(content).toHaveValue(/^bed 64500\n[^]*\nbed 64999$/);
+  await content.fill('squash');
+  await field(page, 'Commit message').fill('Replant');
+  await button(page, 'Save').click();
+  await expect(content).toBeHidden();
+  const wanted = [
+    ...lines.slice(0, 499),
+    'bed 500!',
+    'beans',
+    ...lines.slice(500, 64_499),
+    'squash',
+    'bed 65000',
+  ];
+  expect((await stored(alice, repo, 'beds.txt')) === wanted.join('\r\n')).toBe(true);
+});

@@ -1,6 +1,16 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { ask, BranchPicker, Button, FormBody, Notice, RowGroup, SubmitButton, TextField } from '@/components';
+import {
+  ask,
+  BranchPicker,
+  Button,
+  FormBody,
+  LongTextField,
+  Notice,
+  RowGroup,
+  SubmitButton,
+  TextField,
+} from '@/components';
 import { isFailure } from '@/domain/failure';
 import type { FilePlace } from '@/domain/file';
 import type { Repository } from '@/domain/repository';
@@ -69,9 +79,8 @@ export function FileForm({ place, isNew, repository, editor }: Props) {
           }}
         />
       )}
-      <TextField
+      <LongTextField
         code
-        multiline
         label={t('content')}
         error={problems.text}
         style={{ height: height * TEXT_HEIGHT }}

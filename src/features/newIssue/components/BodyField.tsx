@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { Segmented, TextField } from '@/components';
+import { LongTextField, Segmented } from '@/components';
 import { MarkdownView } from '@/components/frame';
 import { defineStyles, radius, space } from '@/styles';
 
@@ -31,8 +31,7 @@ export function BodyField({ repo, text, editable, onChange }: Props) {
         }}
       />
       {mode === 'write' ? (
-        <TextField
-          multiline
+        <LongTextField
           label={t('body')}
           placeholder={t('bodyHint')}
           editable={editable}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   FormBody,
+  LongTextField,
   Screen,
   Segmented,
   SubmitButton,
@@ -90,8 +91,7 @@ export function WikiEditorScreen({ repo }: { repo: string }) {
             value={draft.title}
             onChangeText={(title) => change({ title })}
           />
-          <TextField
-            multiline
+          <LongTextField
             label={t('content')}
             hint={t('contentHint')}
             style={styles.content}
