@@ -4,12 +4,13 @@ import { readAllPages } from '@/domain/paging';
 import type { Person } from '@/domain/person';
 import { VERDICTS, type LineComment, type Review, type Verdict } from '@/domain/review';
 import type { DraftComment } from '@/domain/reviewDraft';
-import { splitRepo } from '@/domain/target';
+import { encodePath, splitRepo } from '@/domain/target';
 
 import type { CallOptions } from './call';
 import { isForgejo, lastLineOf } from './forgejo';
 import * as forge from './generated/forge';
 import { toPage, toPerson, toRows } from './mappers';
+import { request } from './request';
 
 // The forge takes "APPROVE" too, and then leaves a pending review that approves nothing.
 const events: Record<Verdict, string> = {
@@ -32,6 +33,7 @@ function toReview(review: forge.PullReview): Review {
     dismissed: review.dismissed ?? false,
     official: review.official ?? false,
     commentCount: review.comments_count ?? 0,
+    createdAt: review.submitted_at ?? '',
   };
 }
 
@@ -99,6 +101,12 @@ export async function createReview(
     })),
   });
   return toReview(data ?? {});
+}
+
+/** Its line comments, and the answers to them, go with it. */
+export async function deleteReview({ repo, number }: ItemRef, id: number): Promise<void> {
+  const url = `/repos/${encodePath(repo)}/pulls/${number}/reviews/${id}`;
+  await request({ url, method: 'DELETE' }, { repeatable: true, expect: [404] });
 }
 
 export async function fetchPossibleReviewers(repo: string, options?: CallOptions): Promise<Person[]> {

@@ -14,6 +14,8 @@ export const timings = {
   quietBeforeWrite: 1000,
   /** How long a write whose reply was lost gets to arrive before the second look. */
   secondLook: 1000,
+  /** The longest wait between two looks for a late copy of a write. */
+  strayLook: 30_000,
   /** Lets the first screen have the network before the user's name is read again. */
   userCheck: 3000,
   offlineRetry: 3000,

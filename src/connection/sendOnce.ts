@@ -1,27 +1,12 @@
 import { timings } from '@/api/timings';
+import type { Attempt } from '@/domain/attempt';
 import { ForgeError, isFailure } from '@/domain/failure';
 import { onAccountEnd } from '@/stores/accountEnd';
-import { clearDraft, readAttempt, readDraft, saveAttempt } from '@/stores/drafts';
+import { clearDraft, readAttempts, readDraft, saveAttempts } from '@/stores/drafts';
 import { serverStore } from '@/stores/server';
 
-interface Stored {
-  id: string | number;
-}
-
-export interface Write<Record extends Stored> {
-  /** The key of the draft that this write sends, or any key of its own if it has no text. */
-  key: string;
-  /** Everything that is sent. A changed payload is another write. */
-  payload: unknown;
-  /** Resolves to what the forge stored, or to nothing where the reply does not say. */
-  send(): Promise<Record | void>;
-  /** A time on the server's clock before this write, to keep `lookalikes` small. A resend gets the first one. */
-  since?: string;
-  /** The "did it land" check: the records on the forge that look like this write, oldest first. */
-  lookalikes(since?: string): Promise<Record[]>;
-  /** Removes a copy. A platform's HTTP stack may re-send by itself when a kept-alive connection breaks. */
-  withdraw?(copy: Record): Promise<unknown>;
-}
+import { noteLeaving, reportStray, watchStrays, type Landing } from './strays';
+import { arrivalsOf, type Stored, type Write } from './write';
 
 const running = new Map<string, Promise<Stored>>();
 onAccountEnd(() => running.clear());
@@ -30,73 +15,103 @@ const accountId = () => serverStore.getState().server?.id;
 
 const pause = (milliseconds: number) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
-async function deliver<Record extends Stored>(write: Write<Record>): Promise<Record> {
-  const { key } = write;
+/** The record accounts for one of the attempt's sends. */
+const landing = <Record>(stored: Record, attempt: Attempt, replaced: Attempt[]): Landing<Record> => ({
+  stored,
+  replaced,
+  attempt: { ...attempt, unanswered: attempt.unanswered.slice(0, -1) },
+});
+
+/** Stops a write whose text was changed after a version that turns out to have landed. */
+async function stopIfAnyLanded<Record extends Stored, Payload>(
+  write: Write<Record, Payload>,
+  versions: Attempt[],
+): Promise<void> {
+  for (const version of versions) {
+    const arrivals = await arrivalsOf(write, version).catch((error: unknown) => {
+      // It may have been meant for a repository that is now out of reach.
+      if (isFailure(error, 'notFound', 'forbidden')) return [];
+      throw error;
+    });
+    const stored = arrivals.at(-1);
+    if (!stored) continue;
+    const others = readAttempts(write.key).filter(({ fingerprint }) => fingerprint !== version.fingerprint);
+    saveAttempts(write.key, others);
+    watchStrays(write, landing(stored, version, []));
+    reportStray('quiet');
+    throw new ForgeError('earlierArrived');
+  }
+}
+
+async function deliver<Record extends Stored, Payload>(
+  write: Write<Record, Payload>,
+): Promise<Landing<Record>> {
+  const { key, payload, since } = write;
   const account = accountId();
-  const fingerprint = JSON.stringify(write.payload);
-  const earlier = readAttempt(key);
-  const isResend = earlier?.fingerprint === fingerprint;
-  const since = isResend ? earlier.since : write.since;
-  const existing = await write.lookalikes(since);
-  const knownIds = isResend ? earlier.knownIds : existing.map(({ id }) => id);
-  const arrivals = (records: Record[]) => records.filter(({ id }) => !knownIds.includes(id));
+  const fingerprint = JSON.stringify(payload);
+  const versions = readAttempts(key);
+  const earlier = versions.find((version) => version.fingerprint === fingerprint);
+  const replaced = versions.filter((version) => version !== earlier);
+
+  // Words that were erased and typed again may be meant twice, so their arrival is told, not assumed.
+  const isResend = earlier !== undefined && earlier.abandonedAt === undefined;
+  const arrived = isResend ? (await arrivalsOf(write, earlier)).at(-1) : undefined;
+  if (earlier && arrived) return landing(arrived, earlier, replaced);
+  await stopIfAnyLanded(write, isResend ? replaced : versions);
+
+  const before: Attempt = earlier ?? {
+    fingerprint,
+    since,
+    knownIds: (await write.lookalikes(payload, { since })).map(({ id }) => id),
+    unanswered: [],
+  };
+  const attempt = { ...before, abandonedAt: undefined, unanswered: [...before.unanswered, Date.now()] };
+  // Saved before sending, so that even a killed app looks first next time.
+  saveAttempts(key, [...replaced, attempt]);
+  noteLeaving(key, attempt);
+
+  let failure: unknown = new ForgeError('unconfirmed');
+  try {
+    const stored = await write.send();
+    if (stored?.id) return landing(stored, attempt, replaced);
+  } catch (error) {
+    failure = error;
+  }
+
   // After a sign-out, looking would ask the next account's forge about this one's repository.
   const look = async () =>
-    accountId() === account ? write.lookalikes(since).then(arrivals, (): Record[] => []) : [];
+    accountId() === account ? (await arrivalsOf(write, attempt).catch(() => [])).at(-1) : undefined;
+  const isUnanswered = isFailure(failure, 'unconfirmed', 'cancelled');
+  const mayHaveLanded = isUnanswered || isFailure(failure, 'server');
+  const outcome = isUnanswered ? attempt : { ...attempt, unanswered: before.unanswered };
 
-  // Only earlier arrivals are copies: a later one may be the same words sent again on purpose.
-  async function withdrawBefore(kept: Record, records: Record[]): Promise<void> {
-    const position = records.findIndex(({ id }) => id === kept.id);
-    await Promise.allSettled(
-      records.slice(0, Math.max(position, 0)).map(async (copy) => write.withdraw?.(copy)),
-    );
-  }
+  // A refusal can be the answer to a second copy, or to a resend that the first send overtook.
+  let found = mayHaveLanded || isFailure(failure, 'conflict', 'refused') ? await look() : undefined;
+  if (!found && isFailure(failure, 'unconfirmed')) found = await pause(timings.secondLook).then(look);
+  if (found) return landing(found, outcome, replaced);
 
-  let found = arrivals(existing);
-  let failure: unknown = new ForgeError('unconfirmed');
-  if (found.length === 0) {
-    // Saved before sending, so that even a killed app looks first next time.
-    saveAttempt(key, { fingerprint, knownIds, since });
-    try {
-      const stored = await write.send();
-      if (stored?.id) {
-        if (write.withdraw) void look().then((records) => withdrawBefore(stored, records));
-        return stored;
-      }
-    } catch (error) {
-      failure = error;
-    }
-
-    const mayHaveLanded = isFailure(failure, 'unconfirmed', 'server', 'cancelled');
-    // A refusal can be the answer to a second copy, or to a resend that the first send overtook.
-    if (mayHaveLanded || isFailure(failure, 'conflict', 'refused')) found = await look();
-    if (found.length === 0 && isFailure(failure, 'unconfirmed'))
-      found = await pause(timings.secondLook).then(look);
-    if (found.length === 0 && !mayHaveLanded && !isResend) saveAttempt(key, undefined);
-  }
-
-  const latest = found.at(-1);
-  if (!latest) throw failure;
-  await withdrawBefore(latest, found);
-  return latest;
+  if (accountId() === account) saveAttempts(key, mayHaveLanded ? [...replaced, outcome] : versions);
+  throw failure;
 }
 
 /**
  * Sends a write that must not happen twice, and clears its draft once it has landed. Fails with
- * `unconfirmed` when that cannot be told; calling again with the same payload then looks before it sends.
+ * `unconfirmed` when that cannot be told. Calling again then looks before it sends, and fails once with
+ * `earlierArrived` if the payload has changed and the earlier one is there.
  */
-export function sendOnce<Record extends Stored>(write: Write<Record>): Promise<Record> {
+export function sendOnce<Record extends Stored, Payload>(write: Write<Record, Payload>): Promise<Record> {
   const { key } = write;
   const underWay = running.get(key);
   if (underWay) return underWay as Promise<Record>;
 
   const draft = readDraft(key);
   const sending: Promise<Record> = deliver(write)
-    .then((stored) => {
+    .then((landed) => {
+      saveAttempts(key, []);
       // Words typed while it was on its way were not sent.
       if (readDraft(key) === draft) clearDraft(key);
-      else saveAttempt(key, undefined);
-      return stored;
+      watchStrays(write, landed);
+      return landed.stored;
     })
     .finally(() => running.get(key) === sending && running.delete(key));
   running.set(key, sending);

@@ -3,6 +3,7 @@ import { onForegroundChange, onNetworkChange } from '@/device/lifecycle';
 import { linkStore } from '@/stores/link';
 
 import { forgetNetwork, preferPrimary, reconnect, refreshUser } from './session';
+import { stopWatchingStrays } from './strays';
 
 /** Keeps the best address in use while the app is open. Returns the function that stops it. */
 export function watchConnection(): () => void {
@@ -38,6 +39,7 @@ export function watchConnection(): () => void {
   }
 
   const stops = [
+    stopWatchingStrays,
     onNetworkChange(lookAgain),
     onForegroundChange((inForeground) => {
       watching = inForeground;

@@ -3,6 +3,8 @@ export type FailureKind =
   | 'offline'
   /** A write left the phone and its reply was lost. */
   | 'unconfirmed'
+  /** An unconfirmed write turned out to have landed, so its changed text was not sent. */
+  | 'earlierArrived'
   | 'unauthorized'
   /** The token lacks a scope, as opposed to the user lacking a right. */
   | 'scope'

@@ -18,6 +18,7 @@ export interface Review {
   /** Whether it counts towards a protected branch's approvals. */
   official: boolean;
   commentCount: number;
+  createdAt: string;
 }
 
 export interface LineComment extends LineAnchor {

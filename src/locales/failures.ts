@@ -8,6 +8,11 @@ export const failureText = defineStrings('failures', {
   offlineDetail: 'Check your network or VPN, then try again.',
   unconfirmed: 'The server did not confirm this',
   unconfirmedDetail: 'Nothing you wrote is lost. Sending again first checks whether it arrived.',
+  earlierArrived: 'What you sent before did arrive',
+  earlierArrivedDetail: 'Your new text is kept here. If you send it too, the server has both.',
+  strayWithdrawn: 'What you sent arrived twice. The extra copy was withdrawn',
+  strayStays: 'An earlier send arrived after all',
+  strayStaysDetail: 'The server has both it and the one you sent later.',
   unauthorized: 'Token invalid or revoked',
   scope: 'Permission denied',
   scopeDetail: 'The token lacks the scope {{scopes}}.',
@@ -35,6 +40,7 @@ function detailOf({ kind, detail }: ForgeError): string | undefined {
   switch (kind) {
     case 'offline':
     case 'unconfirmed':
+    case 'earlierArrived':
     case 'keyStore':
       return failureText(`${kind}Detail`);
     case 'scope':

@@ -23,4 +23,4 @@ export const useHasDraft = (key: string) =>
 
 /** Whether a send of this draft is under way or was never confirmed. When idle, offer "Send again". */
 export const useWasAttempted = (key: string) =>
-  useStore(draftsStore, (drafts) => Boolean(drafts[key]?.attempt));
+  useStore(draftsStore, (drafts) => Boolean(drafts[key]?.attempts.some(({ abandonedAt }) => !abandonedAt)));

@@ -1,31 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 
 import { openStorage } from '@/device/storage';
+import { isRecent, type Attempt } from '@/domain/attempt';
 
 import { onAccountEnd } from './accountEnd';
 
 const VERSION = 1;
 
-/** A send whose outcome is not known. */
-export interface Attempt {
-  /** What was sent, as JSON. */
-  fingerprint: string;
-  /** The records that already looked like this write before it was sent. */
-  knownIds: (string | number)[];
-  since?: string;
-}
-
 interface Draft {
   value?: unknown;
-  attempt?: Attempt;
+  /** One for each version of the text that was sent and never confirmed. */
+  attempts: Attempt[];
 }
 
 const storage = openStorage('drafts');
 
+const stillMatters = ({ abandonedAt }: Attempt) => abandonedAt === undefined || isRecent(abandonedAt);
+const isEmpty = ({ value, attempts }: Draft) => value === undefined && !attempts.some(stillMatters);
+
 function readSaved(key: string): [string, Draft][] {
   try {
-    const { value, attempt } = JSON.parse(storage.get(key) ?? '') as Draft;
-    return [[key, { value, attempt }]];
+    const { value, attempts = [] } = JSON.parse(storage.get(key) ?? '') as Partial<Draft>;
+    if (!isEmpty({ value, attempts })) return [[key, { value, attempts }]];
+    storage.remove(key);
+    return [];
   } catch {
     return [];
   }
@@ -36,9 +34,9 @@ export const draftsStore = createStore<Record<string, Draft | undefined>>(() =>
   Object.fromEntries(storage.keys().flatMap(readSaved)),
 );
 
-function change(key: string, patch: Draft): void {
-  const draft = { ...draftsStore.getState()[key], ...patch };
-  const empty = draft.value === undefined && !draft.attempt;
+function change(key: string, patch: Partial<Draft>): void {
+  const draft = { value: readDraft(key), attempts: readAttempts(key), ...patch };
+  const empty = isEmpty(draft);
   draftsStore.setState({ [key]: empty ? undefined : draft });
   if (empty) storage.remove(key);
   else storage.set(key, JSON.stringify({ version: VERSION, ...draft }));
@@ -46,13 +44,22 @@ function change(key: string, patch: Draft): void {
 
 export const readDraft = <Value>(key: string) => draftsStore.getState()[key]?.value as Value | undefined;
 export const saveDraft = (key: string, value: unknown) => change(key, { value });
-export const clearDraft = (key: string) => change(key, { value: undefined, attempt: undefined });
+
+/** Its attempts are remembered a little longer, as people erase a text to write it anew. */
+export const clearDraft = (key: string) =>
+  change(key, {
+    value: undefined,
+    attempts: readAttempts(key).map((attempt) => ({
+      ...attempt,
+      abandonedAt: attempt.abandonedAt ?? Date.now(),
+    })),
+  });
 
 export const countDrafts = () =>
   Object.values(draftsStore.getState()).filter((draft) => draft?.value !== undefined).length;
 
-export const readAttempt = (key: string) => draftsStore.getState()[key]?.attempt;
-export const saveAttempt = (key: string, attempt: Attempt | undefined) => change(key, { attempt });
+export const readAttempts = (key: string) => draftsStore.getState()[key]?.attempts.filter(stillMatters) ?? [];
+export const saveAttempts = (key: string, attempts: Attempt[]) => change(key, { attempts });
 
 onAccountEnd(() => {
   draftsStore.setState({}, true);

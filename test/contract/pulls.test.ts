@@ -56,6 +56,16 @@ onBothForges((world) => {
     });
   });
 
+  test('deletes a review, and leaves what it dismissed dismissed', async () => {
+    const { alice } = world;
+    const { body: first } = await review({ event: 'APPROVED' });
+    const { body: second } = await review({ event: 'APPROVED' });
+    await alice.delete(`${path}/reviews/${second.id}`);
+    const approvals = (await alice.get(`${path}/reviews`)).filter(({ state }) => state === 'APPROVED');
+    expect(approvals).toMatchObject([{ id: first.id, dismissed: true }]);
+    expect((await alice.request('DELETE', `${path}/reviews/${second.id}`)).status).toBe(404);
+  });
+
   test('holds reviews to their rules', async () => {
     const { alice, bob, repo } = world;
     expect(await review({ event: 'APPROVED' }, bob)).toMatchObject(refusal(422, 'approve your own pull'));

@@ -11,11 +11,12 @@ export function addProject(repo: string, typed: NewProject): Promise<Project> {
     key: projectDraftKey(repo),
     payload: wanted,
     send: () => createProject(repo, wanted),
-    async lookalikes() {
+    async lookalikes(sent) {
       const projects = await readAllPages((page) => fetchProjects(repo, page));
       return projects
         .filter(
-          ({ title, description }) => title === wanted.title && isSameText(description, wanted.description),
+          ({ title, description }) =>
+            isSameText(title, sent.title) && isSameText(description, sent.description),
         )
         .sort((one, other) => one.id - other.id);
     },

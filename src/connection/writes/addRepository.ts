@@ -7,12 +7,12 @@ import { sendOnce } from '../sendOnce';
 
 export function addRepository(typed: NewRepository): Promise<Repository> {
   const wanted = { ...typed, name: typed.name.trim(), description: typed.description.trim() };
-  const fullName = `${currentServer().user.login}/${wanted.name}`;
   return sendOnce({
     key: NEW_REPOSITORY_DRAFT_KEY,
     payload: wanted,
     send: () => createRepository(wanted),
-    async lookalikes() {
+    async lookalikes({ name }) {
+      const fullName = `${currentServer().user.login}/${name}`;
       try {
         const found = await fetchRepository(fullName);
         // The old name of a renamed repository still leads to it.

@@ -11,12 +11,12 @@ export function addWikiPage(repo: string, typedTitle: string, text: string): Pro
     key: wikiDraftKey(repo),
     payload: { title, text },
     send: () => createWikiPage(repo, title, text),
-    async lookalikes() {
+    async lookalikes(sent) {
       // Only the list knows how the forge spells a title in a URL.
       const entries = await readAllPages((page) => fetchWikiEntries(repo, page));
-      const named = entries.filter((entry) => entry.title === title);
+      const named = entries.filter((entry) => isSameText(entry.title, sent.title));
       const pages = await Promise.all(named.map(({ id }) => fetchWikiPage(repo, id)));
-      return pages.filter((page) => isSameText(page.text, text));
+      return pages.filter((page) => isSameText(page.text, sent.text));
     },
   });
 }

@@ -15,11 +15,11 @@ export function postComment(
     payload: body.trim(),
     since: item.updatedAt,
     send: () => createComment(item, body),
-    async lookalikes(since) {
+    async lookalikes(sent, { since }) {
       const comments = await fetchComments(item, since);
       const me = currentServer().user;
-      return comments.filter((comment) => comment.author.id === me.id && isSameText(comment.body, body));
+      return comments.filter((comment) => comment.author.id === me.id && isSameText(comment.body, sent));
     },
-    withdraw: (copy) => deleteComment(item.repo, copy.id),
+    withdraw: (copy) => deleteComment(item.repo, copy.id).then(() => true),
   });
 }

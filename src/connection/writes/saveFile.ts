@@ -26,15 +26,17 @@ async function originalText({ repo, path, origin }: FileSave): Promise<string> {
 export async function saveFile(draftKey: string, save: FileSave): Promise<RepoFile> {
   const { repo, path, branch, sha, message } = save;
   const text = applyEdit(await originalText(save), save.text);
-  const change = { repo, path, branch, sha, message, bytes: new TextEncoder().encode(text) };
+  const payload = { path, branch, sha, message, text };
+  const changeOf = (sent: typeof payload) => ({ ...sent, repo, bytes: new TextEncoder().encode(sent.text) });
 
   const stored = await sendOnce({
     key: draftKey,
-    payload: { path, branch, sha, message, text },
-    send: () => commitFile(change),
-    async lookalikes() {
+    payload,
+    send: () => commitFile(changeOf(payload)),
+    async lookalikes(sent) {
+      const change = changeOf(sent);
       const { rows } = await fetchCommits(change, RECENT_COMMITS);
-      const named = rows.filter((commit) => isSameText(commit.message, message)).reverse();
+      const named = rows.filter((commit) => isSameText(commit.message, sent.message)).reverse();
       const found = await Promise.all(
         named.map(async ({ sha: id }) => ({ id, sha: (await shaIfStored(change, id)) ?? '' })),
       );

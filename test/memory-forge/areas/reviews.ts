@@ -110,6 +110,15 @@ export const reviewRoutes: Routes = {
     return pageOf(call, visible, (review) => reviewWire(pull, review));
   },
 
+  'DELETE R/pulls/:number/reviews/:id': ({ issue, params, me }) => {
+    const pull = found(issue.pull);
+    const review = found(pull.reviews.find(({ id }) => id === Number(params.id)));
+    if (review.user !== me) refuse(403, 'only admin and user itself can delete a review');
+    pull.reviews = pull.reviews.filter((row) => row !== review);
+    pull.reviewComments = pull.reviewComments.filter((row) => row.pull_request_review_id !== review.id);
+    issue.timeline = issue.timeline.filter((row) => row.review_id !== review.id);
+  },
+
   'GET R/pulls/:number/reviews/:id/comments': ({ issue, params }) =>
     commentsIn(found(issue.pull), Number(params.id)),
 

@@ -1,4 +1,5 @@
 // No Forgejo runs in these tests: the forge is given its version string, and the relay gives its odd replies.
+import { eventually } from '../../forge/client';
 import { faults } from '../../relay/relay';
 import { createWorld, startForge, type World } from './harness';
 
@@ -38,6 +39,22 @@ test('a line comment is placed by its hunk', async () => {
   world.home.fail(faults.json(200, comments), { path: '/reviews/' });
   const placed = await require('@/api/reviews').fetchLineComments(world.item, { id: 1, commentCount: 3 });
   expect(placed.map(({ side, line }) => `${side} ${line}`)).toEqual(['new 16', 'old 11', 'new 7']);
+});
+
+test('a wordless refusal of what is already merged counts as the merge, or says so', async () => {
+  const { mergePull } = require('@/connection/writes/mergePull');
+  const repo = await world.alice.createRepo('shed');
+  const { head } = await repo.createPull('Add a shelf');
+  const merge = () => world.alice.request('POST', `${repo.path}/pulls/1/merge`, { Do: 'merge' });
+  await eventually(async () => (await merge()).status === 200);
+  world.home.fail(faults.json(405, { message: '' }), { method: 'POST' });
+  world.away.fail(faults.json(405, { message: '' }), { method: 'POST' });
+
+  const mergeAt = (sha) => mergePull({ repo: repo.fullName, number: 1 }, { style: 'merge', head: sha });
+  expect(await mergeAt(head.sha)).toMatchObject({ merged: true });
+  await expect(mergeAt('c0ffee')).rejects.toMatchObject({
+    detail: expect.stringContaining('already merged'),
+  });
 });
 
 test('a 500 for a file that has gone is a conflict', async () => {

@@ -22,7 +22,14 @@ const preferences = {
   pollMinutes: 60,
 };
 const secrets = { token: 'abc123', headers: { primary: {}, fallback: { 'X-Gate': 'open' } } };
-const attempt = { fingerprint: '"Half a thought"', knownIds: [4], since: '2027-01-06T09:00:00+01:00' };
+const attempts = [
+  {
+    fingerprint: '"Half a thought"',
+    knownIds: [4],
+    since: '2027-01-06T09:00:00+01:00',
+    unanswered: [1799222400000],
+  },
+];
 
 const stored = (records) =>
   new Map(Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)]));
@@ -31,18 +38,18 @@ test('version 1 opens whole', async () => {
   resetPhone();
   phone.storage.set('account', stored({ server: { version: 1, state: { server } } }));
   phone.storage.set('preferences', stored({ preferences: { version: 1, state: preferences } }));
-  phone.storage.set('drafts', stored({ 'comment%3A12': { version: 1, value: 'Half a thought', attempt } }));
+  phone.storage.set('drafts', stored({ 'comment%3A12': { version: 1, value: 'Half a thought', attempts } }));
   phone.keychain.set('forge-secrets', {
     value: JSON.stringify({ version: 1, serverId: 'server-1', ...secrets }),
   });
   restartApp();
 
-  const { readDraft, readAttempt } = require('@/stores/drafts');
+  const { readDraft, readAttempts } = require('@/stores/drafts');
   const key = require('@/domain/comment').commentDraftKey({ id: 12 });
   expect(require('@/stores/server').currentServer()).toEqual(server);
   expect(require('@/stores/preferences').preferencesStore.getState()).toEqual(preferences);
   expect(await require('@/stores/secrets').readSecrets('server-1')).toEqual(secrets);
-  expect([readDraft(key), readAttempt(key)]).toEqual(['Half a thought', attempt]);
+  expect([readDraft(key), readAttempts(key)]).toEqual(['Half a thought', attempts]);
 });
 
 test('version 1 of the poll state, filters and reading marks opens whole', () => {
