@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 220,
+    flexBasis: 196,
     flexDirection: 'row',
     gap: 10,
     paddingHorizontal: space.md,

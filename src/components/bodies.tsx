@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, useKeyboardState } from './keyboard';
 import { space } from '@/styles';
+import { EmptyState, type EmptyStateProps } from './states';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ScrollBodyProps {
@@ -20,6 +21,17 @@ export function ScrollBody({ onRefresh, tight, children }: ScrollBodyProps) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** An empty state that pulls to refresh, and sits where an empty list's does. */
+export function EmptyBody({ onRefresh, ...state }: EmptyStateProps & { onRefresh: () => unknown }) {
+  return (
+    <ScrollBody onRefresh={onRefresh}>
+      <View>
+        <EmptyState {...state} />
+      </View>
+    </ScrollBody>
   );
 }
 

@@ -1,6 +1,6 @@
 export { ActionStrip, type StripAction } from './ActionStrip';
 export { Avatar } from './Avatar';
-export { FormBody, ScrollBody } from './bodies';
+export { EmptyBody, FormBody, ScrollBody } from './bodies';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipStrip } from './Chip';
@@ -10,6 +10,7 @@ export { Icon, type Glyph } from './Icon';
 export { IconButton, type IconAction } from './IconButton';
 export { Input } from './Input';
 export { LongTextField } from './LongTextField';
+export { MarkdownField } from './MarkdownField';
 export { goBack, openTarget, useLeaveModalFor, useOpenItem } from './navigation';
 export { showFailure, showNote, showUndoNote } from './notes';
 export { FailureNotice, Notice } from './Notice';

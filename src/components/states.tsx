@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { isFailure } from '@/domain/failure';
 import { describeFailure } from '@/locales/failures';
 import { radius, softOf, space, usePalette, type Hue } from '@/styles';
 import { Button } from './Button';
@@ -54,12 +56,13 @@ export function EmptyState({ title, detail, icon = Inbox, hue = 'draft', action 
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { headline, detail } = describeFailure(error);
+  const isOffline = isFailure(error, 'offline');
   return (
     <EmptyState
       title={headline}
       detail={detail}
-      icon={CircleAlert}
-      hue="closed"
+      icon={isOffline ? CloudOff : CircleAlert}
+      hue={isOffline ? 'warning' : 'closed'}
       action={onRetry && { label: t('retry'), kind: 'secondary', onPress: onRetry }}
     />
   );

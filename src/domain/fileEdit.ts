@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 const BOM = '\uFEFF';
 /** Comparing further than this would freeze a phone. */

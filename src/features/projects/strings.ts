@@ -3,6 +3,7 @@ import { defineStrings } from '@/locales/defineStrings';
 
 export const t = defineStrings('projects', {
   none: 'No projects yet',
+  noneDetail: 'A project is a board for planning issues. Add one with the plus above.',
   closed: 'Closed',
   webOnly: 'This server offers projects only on the web',
   openProjects: 'Open projects in browser',

@@ -46,7 +46,7 @@ export const t = defineStrings('setup', {
   otherSilentDetail: 'The other address does not answer either, so nothing was changed.',
 
   addHeader: 'Add extra header',
-  headersHint: 'For a sign-in proxy in front of an https address. They are stored like the token.',
+  headersHint: 'For a sign-in proxy in front of an https address. Headers are stored like the token.',
   headerName: 'Header name',
   headerValue: 'Header value',
   removeHeader: 'Remove header',

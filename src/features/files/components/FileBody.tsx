@@ -1,7 +1,7 @@
 import File from 'lucide-react-native/icons/file';
 import FileSymlink from 'lucide-react-native/icons/file-symlink';
 import FolderGit from 'lucide-react-native/icons/folder-git-2';
-import { EmptyState, openInBrowserAction, openTarget, ScrollBody } from '@/components';
+import { EmptyBody, openInBrowserAction, openTarget } from '@/components';
 import { CodeView, HtmlFrame } from '@/components/frame';
 import { shortSha } from '@/domain/pull';
 import { isImage, nameOf, parentOf, resolvePath, type FilePlace, type RepoFile } from '@/domain/file';
@@ -64,9 +64,5 @@ export function FileBody({ place, file, onRefresh }: Props) {
     );
   }
   if (text) return <CodeView text={text} path={path} onRefresh={onRefresh} />;
-  return (
-    <ScrollBody onRefresh={onRefresh}>
-      <EmptyState icon={File} {...wordsFor(place, file)} />
-    </ScrollBody>
-  );
+  return <EmptyBody icon={File} {...wordsFor(place, file)} onRefresh={onRefresh} />;
 }

@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { EmptyState, Loaded, ScrollBody } from '@/components';
+import { EmptyBody, Loaded } from '@/components';
 import { HtmlFrame, MarkdownView } from '@/components/frame';
 import { isMarkdown } from '@/domain/file';
 import { html } from '@/markup/html';
@@ -18,9 +18,12 @@ export function ReadmeView({ repo }: { repo: string }) {
       {(readme) => {
         if (!readme) {
           return (
-            <ScrollBody onRefresh={query.refetch}>
-              <EmptyState icon={BookOpen} title={t('noReadme')} detail={t('noReadmeDetail')} />
-            </ScrollBody>
+            <EmptyBody
+              icon={BookOpen}
+              title={t('noReadme')}
+              detail={t('noReadmeDetail')}
+              onRefresh={query.refetch}
+            />
           );
         }
         const { path, sha, content } = readme;

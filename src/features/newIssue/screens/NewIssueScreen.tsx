@@ -8,6 +8,7 @@ import {
   Button,
   FailureNotice,
   FormBody,
+  MarkdownField,
   Notice,
   Picker,
   RowGroup,
@@ -26,7 +27,6 @@ import { useWriteBlock } from '@/queries/useAccount';
 import { useWasAttempted } from '@/queries/useDraft';
 import { clearDraft } from '@/stores/drafts';
 
-import { BodyField } from '../components/BodyField';
 import { PeopleAndLabels } from '../components/PeopleAndLabels';
 import { useCreateIssue } from '../hooks/useCreateIssue';
 import { useIssueDraft } from '../hooks/useIssueDraft';
@@ -115,7 +115,13 @@ export function NewIssueScreen({ repo: askedRepo }: { repo?: string }) {
           editable={!busy}
           onChangeText={(title) => set({ title })}
         />
-        <BodyField repo={repo} text={draft.body} editable={!busy} onChange={(body) => set({ body })} />
+        <MarkdownField
+          label={t('body')}
+          context={{ mode: 'comment', repo }}
+          value={draft.body}
+          readOnly={busy}
+          onChangeText={(body) => set({ body })}
+        />
         <PeopleAndLabels
           draft={draft}
           blockedBy={repo === '' ? t('needsRepository') : hasRight ? undefined : t('needsPush')}

@@ -25,7 +25,10 @@ export function ProjectList({ repo }: { repo: string }) {
           {closed && <Pill text={t('closed')} />}
         </Card>
       )}
-      empty={{ icon: SquareKanban, ...(webOnly ? { title: t('webOnly'), action } : { title: t('none') }) }}
+      empty={{
+        icon: SquareKanban,
+        ...(webOnly ? { title: t('webOnly'), action } : { title: t('none'), detail: t('noneDetail') }),
+      }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useMemo } from 'react';
-import { EmptyState, Loaded, ScrollBody } from '@/components';
+import { EmptyBody, Loaded } from '@/components';
 import { HtmlFrame, versionOf, type FrameBlock } from '@/components/frame';
 import type { Release } from '@/domain/release';
 import { encodePath, webPathTo } from '@/domain/target';
@@ -56,9 +56,7 @@ export function ReleaseList({ repo }: { repo: string }) {
     <Loaded query={{ data: isUnknown ? undefined : rows, error, refetch: refresh }}>
       {() =>
         rows.length === 0 ? (
-          <ScrollBody onRefresh={refresh}>
-            <EmptyState icon={Tag} title={t('none')} />
-          </ScrollBody>
+          <EmptyBody icon={Tag} title={t('none')} detail={t('noneDetail')} onRefresh={refresh} />
         ) : (
           <HtmlFrame
             title={t('releases')}

@@ -1,7 +1,7 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { EmptyState, ScrollBody } from '@/components';
+import { EmptyBody } from '@/components';
 import { openLink } from '@/components/frame';
 import type { SectionAbsence } from '@/domain/repository';
 import { t } from '../strings';
@@ -23,9 +23,5 @@ function wordsFor(absence: SectionAbsence) {
 }
 
 export function AbsentSection({ absence, onRefresh }: { absence: SectionAbsence; onRefresh: () => unknown }) {
-  return (
-    <ScrollBody onRefresh={onRefresh}>
-      <EmptyState {...wordsFor(absence)} />
-    </ScrollBody>
-  );
+  return <EmptyBody {...wordsFor(absence)} onRefresh={onRefresh} />;
 }

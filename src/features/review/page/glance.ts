@@ -19,7 +19,7 @@ export const glanceCss = `
 .glance li>*,.glance .group{display:flex;flex-wrap:wrap;align-items:center;gap:0 8px;min-height:2.25rem;color:var(--text);text-decoration:none}
 .glance li>a,.glance summary,.glance button{min-height:44px}
 .glance h2{margin:0;font-size:inherit;font-weight:600}
-.glance .name{flex:1 1 5rem;min-width:0;line-height:1.3;overflow-wrap:anywhere}
+.glance .name{flex:1 1 5rem;min-width:0;padding:3px 0;line-height:1.3;overflow-wrap:anywhere}
 .glance a .name{color:var(--accent)}
 .glance small,.glance .group .name{display:block;color:var(--muted)}
 .glance button{margin-inline-start:auto;color:var(--accent);font-weight:600}

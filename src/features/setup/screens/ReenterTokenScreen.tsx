@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ask, FormBody, goBack, Screen } from '@/components';
 import { activeUrl } from '@/connection/addresses';
 import { checkNewToken, isCurrentUser, replaceToken, type CheckedToken } from '@/connection/signIn';
+import { useServer } from '@/queries/useAccount';
 import { currentServer } from '@/stores/server';
 
 import { TokenForm } from '../components/TokenForm';
@@ -21,8 +22,9 @@ async function save(checked: CheckedToken): Promise<void> {
 }
 
 export function ReenterTokenScreen() {
+  const login = useServer()?.user.login;
   return (
-    <Screen title={t('reenterTitle')} hideBars>
+    <Screen title={t('reenterTitle')} subtitle={login} hideBars>
       <FormBody>
         <TokenForm forgeUrl={activeUrl('')} check={checkNewToken} save={save} />
       </FormBody>

@@ -35,7 +35,7 @@ export function WikiList({ repo }: { repo: string }) {
       keyOf={spec.keyOf}
       renderRow={renderRow}
       header={<ListGap />}
-      empty={{ icon: BookOpen, title: t('none') }}
+      empty={{ icon: BookOpen, title: t('none'), detail: t('noneDetail') }}
     />
   );
 }

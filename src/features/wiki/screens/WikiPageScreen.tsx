@@ -10,6 +10,7 @@ export function WikiPageScreen({ repo, page }: { repo: string; page: string }) {
   return (
     <Screen
       showsItem
+      fullWidth
       title={query.data?.title ?? t('wiki')}
       subtitle={repo}
       actions={[openInBrowserAction(webPathTo({ type: 'wiki', repo, page }))]}
