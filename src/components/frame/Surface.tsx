@@ -36,6 +36,8 @@ export function Surface({ ref, shell, title, dark, onMessage }: SurfaceProps) {
       indicatorStyle={dark ? 'white' : 'black'}
       // The page scales its own text, the same way on both platforms.
       textZoom={100}
+      // On Android a form would otherwise take the drags meant for its preview.
+      nestedScrollEnabled
     />
   );
 }
