@@ -30,6 +30,7 @@ const uncompiled = [
 
 const shared = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/(.tools|dist|dist-native|ios|android)/'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/timers.ts'],
   transform: {
     '\\.(m?js|jsx|tsx?)$': [
       'babel-jest',
