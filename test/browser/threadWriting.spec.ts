@@ -66,6 +66,43 @@ test('an unconfirmed comment keeps its text through a restart, and never closes 
   expect(await storedComments(alice, repo)).toEqual(['Fixed with tape', 'And it holds']);
 });
 
+test('a comment that the network held is withdrawn if sent again, and shown if changed since', async ({
+  page,
+  signIn,
+  repo,
+  alice,
+  home,
+  away,
+}) => {
+  await repo.createIssue('Hose leaks');
+  await signIn(`${repo.path}/issues/1`);
+  async function sendAndHold(text: string) {
+    let deliver;
+    for (const relay of [home, away])
+      relay.fail((exchange) => ((deliver = exchange.forward), faults.badGateway()(exchange)), posting);
+    await composer(page).fill(text);
+    await button(page, 'Send').click();
+    await expect(button(page, 'Send again')).toBeVisible();
+    await Promise.all([home.heal(), away.heal()]);
+    return deliver;
+  }
+
+  const deliverCopy = await sendAndHold('Fixed with tape');
+  await button(page, 'Send again').click();
+  await expect(confirmed(page, 'Fixed with tape')).toBeVisible();
+  await deliverCopy();
+  await expect.poll(() => storedComments(alice, repo), { timeout: 45_000 }).toEqual(['Fixed with tape']);
+
+  const deliverFirst = await sendAndHold('It holds');
+  await deliverFirst();
+  await composer(page).fill('It holds so far');
+  await button(page, 'Send again').click();
+  await expect(page.getByText('What you sent before did arrive')).toBeVisible();
+  await expect(confirmed(page, 'It holds')).toBeVisible();
+  await expect(composer(page)).toHaveValue('It holds so far');
+  expect(await storedComments(alice, repo)).toEqual(['Fixed with tape', 'It holds']);
+});
+
 test('each item keeps its draft through Back, going offline, a restart and a revoked token', async ({
   page,
   signIn,

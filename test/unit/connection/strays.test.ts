@@ -85,6 +85,15 @@ describe('a send that arrives after "Send again"', () => {
     expect([await world.comments(), news]).toEqual([['Done', 'Done'], []]);
   });
 
+  test('is not mistaken for the same words from another device, in answer to something else', async () => {
+    await hold(() => comment('Yes'));
+    await comment('Yes');
+    await world.repo.comment(1, 'And the peas?');
+    await world.repo.comment(1, 'Yes');
+    await told('stays');
+    expect(await world.comments()).toEqual(['Yes', 'And the peas?', 'Yes']);
+  });
+
   test('is no longer expected after five minutes', async () => {
     await hold(() => comment('Done'));
     const now = Date.now;
