@@ -22,6 +22,8 @@ export interface CallOptions {
   root?: boolean;
   /** Error statuses that are an answer here, not a failure. */
   expect?: number[];
+  /** Hangs up on the body of a 205, which only iOS would download. */
+  dropsBody?: boolean;
   signal?: AbortSignal;
   /** Hears how much arrives, so that prefetching can keep to its budget. */
   onBytes?: (bytes: number) => void;

@@ -55,7 +55,7 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
 
   async function aim(config: InternalAxiosRequestConfig) {
     const trip = tripOf(config);
-    const { as, maxBytes = DEFAULT_MAX_BYTES, onBytes, onChunk, signal } = trip.options;
+    const { as, maxBytes = DEFAULT_MAX_BYTES, onBytes, onChunk, dropsBody, signal } = trip.options;
     const address = await chooser.choose(timings[`quietBefore${trip.stake}`]);
     if (signal?.aborted) throw new ForgeError('cancelled');
 
@@ -81,6 +81,7 @@ export function createClient(chooser: AddressSource, token: string, retries = tr
       maxBytes: as && maxBytes,
       onProgress: (bytes) => (watch.alive(), onBytes?.(bytes)),
       onChunk,
+      dropsBody,
     };
     config.url = address.url + trip.path;
     config.headers.set({ ...address.headers, Authorization: `token ${token}` });

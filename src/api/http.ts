@@ -2,15 +2,15 @@ import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse 
 
 import { deviceFetch, type DeviceRequest, type DeviceResponse } from '@/device/fetch';
 import { ForgeError } from '@/domain/failure';
+import { wellFormed } from '@/domain/text';
 
 import type { CallOptions } from './call';
 
-export interface BodyReading {
+export interface BodyReading extends Pick<CallOptions, 'onChunk' | 'dropsBody'> {
   /** Reads the body as bytes, and stops the download past this size. Without it the body is text. */
   maxBytes?: number;
   /** Called at each sign of life. */
   onProgress?: (bytes: number) => void;
-  onChunk?: CallOptions['onChunk'];
 }
 
 export type RawReply = AxiosResponse<string | Uint8Array>;
@@ -34,10 +34,14 @@ async function readBytes(response: DeviceResponse, maxBytes: number, { onProgres
   return bytes;
 }
 
-async function readReply(url: string, init: DeviceRequest & BodyReading) {
+async function readReply(url: string, init: DeviceRequest & BodyReading, hangUp: () => void) {
   const { method, headers, body, signal, redirect, maxBytes, onProgress } = init;
   const response = await deviceFetch(url, { method, headers, body, signal, redirect });
   onProgress?.(0);
+  if (init.dropsBody && response.status === 205) {
+    hangUp();
+    return { status: response.status, headers: response.headers, text: async () => '' };
+  }
   // An error's body is a short message, whatever was asked for.
   const asBytes = maxBytes !== undefined && response.status < 300;
   const data = asBytes ? await readBytes(response, maxBytes, init) : await response.text();
@@ -53,7 +57,7 @@ const measuredFetch = (url: string, init: DeviceRequest & BodyReading) =>
     const fail = (error: unknown) => (reject(error), download.abort());
     init.signal?.addEventListener('abort', () => fail(new Error('Aborted')));
     if (init.signal?.aborted) return fail(new Error('Aborted'));
-    readReply(url, { ...init, signal: download.signal }).then(resolve, fail);
+    readReply(url, { ...init, signal: download.signal }, () => download.abort()).then(resolve, fail);
   });
 
 /** Redirects are off because following one drops the token, or turns a write into a read. */
@@ -64,7 +68,7 @@ export function createHttp(): AxiosInstance {
     withCredentials: false,
     // React Native's own Request drops the redirect mode, so axios must hand over plain options.
     env: { fetch: measuredFetch, Request: null, Response: null } as unknown as AxiosRequestConfig['env'],
-    paramsSerializer: { indexes: null },
+    paramsSerializer: { indexes: null, encode: (value, escape) => escape(wellFormed(String(value))) },
     transformResponse: [],
     validateStatus: null,
   });

@@ -89,7 +89,7 @@ export async function markThread(id: number, status: 'read' | 'unread'): Promise
 
 /** Spares pinned threads, and those updated after that second. */
 export async function markReadUpTo(seconds: number): Promise<void> {
-  await forge.notifyReadList({ last_read_at: fromSeconds(seconds) }, { repeatable: true });
+  await forge.notifyReadList({ last_read_at: fromSeconds(seconds) }, { repeatable: true, dropsBody: true });
 }
 
 const reasonFilters: Record<Reason, forge.IssueSearchIssuesParams> = {

@@ -60,6 +60,8 @@ export const notifier = {
   },
 
   dismiss: (key: string) => Notifications.dismissNotificationAsync(key),
+  showing: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
   /** Hears each tap once, starting with the one that launched the app. Returns the stop function. */

@@ -31,6 +31,7 @@ export const notifier: typeof phoneNotifier = {
   },
 
   dismiss,
+  showing: async () => [...shown.keys()],
   dismissAll: async () => void (await Promise.all([...shown.keys()].map(dismiss))),
 
   onTap(listener) {

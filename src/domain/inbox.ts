@@ -39,6 +39,8 @@ export function subjectKey(row: InboxItem): string {
   return item ? itemKey(item) : `thread:${row.id}`;
 }
 
+export const isSubjectKey = (key: string) => /^(thread:|[^:]+#)\d+$/.test(key);
+
 export const newestOf = (rows: InboxItem[]) => rows.reduce((time, row) => Math.max(time, row.updatedAt), 0);
 export const oldestOf = (rows: InboxItem[]) =>
   rows.reduce((time, row) => Math.min(time, row.updatedAt), Infinity);

@@ -4,7 +4,7 @@ import { createDirectClient } from '@/api/client';
 import { fetchInbox, fetchWholeInbox } from '@/api/inbox';
 import { probe } from '@/api/probe';
 import { signIn, type CheckedToken } from '@/connection/signIn';
-import { newestOf } from '@/domain/inbox';
+import { newestOf, toSeconds } from '@/domain/inbox';
 import type { Address } from '@/domain/server';
 import { pollStore, type FeedCursor, type InboxCursor } from '@/stores/pollState';
 import { currentServer, serverStore } from '@/stores/server';
@@ -18,13 +18,13 @@ const TOP_ROW = { page: 1, limit: 1 };
 const CLOCK_SLACK_SECONDS = 2;
 
 /**
- * For a baseline that is made up for later: the first second after setup, if the newest row is from
- * after it. The phone's clock is believed only if that row falls between setup and now.
+ * For a baseline that is made up for later: the second of setup, if the newest row is from then or
+ * later. The phone's clock is believed only if that row falls between setup and now.
  */
 function missedSince(addedAt: string | null, newest: number): number | null {
   if (addedAt === null) return null;
-  const afterSetup = Math.floor(Date.parse(addedAt) / 1000) + 1;
-  return newest >= afterSetup && newest <= Date.now() / 1000 + CLOCK_SLACK_SECONDS ? afterSetup : null;
+  const setup = toSeconds(addedAt);
+  return newest >= setup && newest <= Date.now() / 1000 + CLOCK_SLACK_SECONDS ? setup : null;
 }
 
 async function inboxBaseline(addedAt: string | null, options?: CallOptions): Promise<InboxCursor> {

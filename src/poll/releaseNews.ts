@@ -40,6 +40,19 @@ export async function readSince(read: FeedReader, since: number): Promise<Activi
   }
 }
 
+/**
+ * Reads just as many rows as the feed has grown by, and one more. Null unless that one is known and all
+ * before it are new, since rows may also have been deleted.
+ */
+async function readAdded(top: Page<Activity>, { head, lastId }: FeedCursor): Promise<Activity[] | null> {
+  const added = (top.total ?? NaN) - Number(head.split('/')[1]);
+  if (!(added > 0 && added < LARGE_PAGE)) return null;
+  const page = await readMyFeed(added === 1 ? { page: 2, limit: 1 } : { page: 1, limit: added + 1 });
+  const rows = joinRows((row) => row.id, top.rows, page.rows);
+  const isWhole = page.total === top.total && rows.findIndex((row) => row.id <= lastId) === added;
+  return isWhole ? rows : null;
+}
+
 /** The forge creates no inbox row for a release, so these come from the activity feed. */
 export async function findReleaseNews(cursor: FeedCursor, turn: Turn): Promise<Findings> {
   const top = await readMyFeed({ page: 1, limit: 1 });
@@ -47,7 +60,8 @@ export async function findReleaseNews(cursor: FeedCursor, turn: Turn): Promise<F
 
   // Rows that arrive from here on are left to the next poll, which will see a new head.
   const until = top.rows.length > 0 ? timeOf(top.rows[0]) : cursor.since;
-  const all = top.received === 0 ? [] : await readSince(readMyFeed, cursor.since);
+  const all =
+    top.received === 0 ? [] : ((await readAdded(top, cursor)) ?? (await readSince(readMyFeed, cursor.since)));
   const rows = all.filter((row) => row.id > cursor.lastId && (top.rows.length === 0 || timeOf(row) <= until));
   const me = currentServer().user.id;
 

@@ -1,7 +1,7 @@
-import { fetchWholeInbox, markReadUpTo, markThread } from '@/api/inbox';
+import { markThread } from '@/api/inbox';
 import { notifier } from '@/device/notifier';
-import { newestOf, oldestOf, predates, subjectKey, type InboxItem } from '@/domain/inbox';
-import { markEach, markUnreadQuietly } from '@/poll/markUnread';
+import { newestOf, predates, subjectKey, type InboxItem } from '@/domain/inbox';
+import { markUnreadQuietly } from '@/poll/markUnread';
 import { SUMMARY_KEY } from '@/poll/messages';
 import { onAccountEnd } from '@/stores/accountEnd';
 import { currentServer, serverStore } from '@/stores/server';
@@ -9,8 +9,11 @@ import { currentServer, serverStore } from '@/stores/server';
 import { queryClient } from './client';
 import { unreadCountQuery } from './counts';
 import { fullList, INBOX_LISTS, listingOf, refreshInbox, unreadList } from './inboxLists';
+import { sweepSeen, sweepUnseen, type Sweep } from './inboxSweep';
 import { inboxWrites } from './inboxWrites';
 import { updateListing, type ListSpec } from './usePagedQuery';
+
+const ONE_PAGE = 50;
 
 const countKey = unreadCountQuery.queryKey;
 
@@ -77,19 +80,22 @@ export async function markRead(row: InboxItem): Promise<void> {
   await clearFromTray([subjectKey(row)]);
 }
 
-export async function markUnread(rows: InboxItem[]): Promise<void> {
-  await mark({
+/** Shows `rows` as unread at once, of the `count` threads that `find` comes up with. */
+const restore = (rows: InboxItem[], count: number, find: Sweep['find']) =>
+  mark({
     rows,
+    count,
     unread: true,
     refreshes: true,
     async write() {
-      for (const row of await markUnreadQuietly(rows)) remarked.set(row.id, row);
+      for (const row of await markUnreadQuietly(await find())) remarked.set(row.id, row);
     },
   });
-}
+
+export const markUnread = (row: InboxItem) => restore([row], 1, async () => [row]);
 
 /**
- * Marks a list read, unread pages included, and resolves to the threads that Undo must restore.
+ * Marks a list read, unread pages included, and resolves to how many threads that was and how to undo it.
  * It spares what is pinned, what `isShown` hides, and what has happened since the list was read.
  */
 export async function markAllRead(list: ListSpec<InboxItem>, isShown?: (row: InboxItem) => boolean) {
@@ -97,29 +103,28 @@ export async function markAllRead(list: ListSpec<InboxItem>, isShown?: (row: Inb
   const wanted = (row: InboxItem) => row.unread && (isShown?.(row) ?? true);
   const rows = listed.filter(wanted);
   const wasListed = predates(listed, done);
+  const count = isShown ? rows.length : queryClient.getQueryData(countKey);
 
-  async function write(): Promise<InboxItem[]> {
+  function write(): Promise<Sweep> {
     const wasRemarked = predates(
       rows.flatMap(({ id }) => remarked.get(id) ?? []),
       true,
     );
     const isMeant = (row: InboxItem) => wanted(row) && (wasListed(row) || wasRemarked(row));
-    const unread = await fetchWholeInbox({ statuses: ['unread'] });
-    const meant = unread.filter(isMeant);
-
-    // One call takes everything older than the oldest thread to be spared.
-    const sparedFrom = oldestOf(unread.filter((row) => !isMeant(row)));
-    const older = meant.filter((row) => row.updatedAt < sparedFrom);
-    if (older.length > 0) await markReadUpTo(newestOf(older));
-    await markEach(
-      meant.filter((row) => row.updatedAt >= sparedFrom),
-      'read',
-    );
-    return meant;
+    // A chip has to see each row, and one page of them is cheaper than working without.
+    const isMany = !isShown && (count ?? 0) > ONE_PAGE;
+    return isMany ? sweepUnseen(isMeant, newestOf(listed)) : sweepSeen(isMeant);
   }
 
-  const count = isShown ? rows.length : queryClient.getQueryData(countKey);
-  const marked = await mark({ rows, unread: false, count, refreshes: true, write });
-  await clearFromTray([...marked.map(subjectKey), SUMMARY_KEY]);
-  return marked;
+  const sweep = await mark({ rows, unread: false, count, refreshes: true, write });
+  const showing = await notifier.showing().catch(() => []);
+  await clearFromTray([...showing.filter(sweep.covers), SUMMARY_KEY]);
+
+  const undo = () =>
+    restore(
+      rows.filter((row) => sweep.covers(subjectKey(row))),
+      sweep.count,
+      sweep.find,
+    );
+  return { count: sweep.count, undo };
 }

@@ -11,16 +11,16 @@ export function rowName(row: InboxItem): string {
   return item ? `#${item.number}` : subjectTitle(row);
 }
 
-const restore = (rows: InboxItem[]) => void markUnread(rows).catch(showFailure);
+const restore = (row: InboxItem) => void markUnread(row).catch(showFailure);
 
 export function toggleRead(row: InboxItem): void {
-  if (row.unread) markRead(row).then(() => showUndoNote(t('markedRead'), () => restore([row])), showFailure);
-  else restore([row]);
+  if (row.unread) markRead(row).then(() => showUndoNote(t('markedRead'), () => restore(row)), showFailure);
+  else restore(row);
 }
 
 export function markAllWithUndo(...scope: Parameters<typeof markAllRead>): void {
-  markAllRead(...scope).then((rows) => {
-    if (rows.length === 0) showNote(t('markedNone'));
-    else showUndoNote(t('markedAll', { count: rows.length }), () => restore(rows));
+  markAllRead(...scope).then(({ count, undo }) => {
+    if (count === 0) showNote(t('markedNone'));
+    else showUndoNote(t('markedAll', { count }), () => void undo().catch(showFailure));
   }, showFailure);
 }

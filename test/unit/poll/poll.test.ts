@@ -39,6 +39,30 @@ test('a baseline that failed at setup loses nothing when it is made up for', asy
   expect(await world.gateway.trigger()).toEqual(['Issue: Since setup']);
 });
 
+test('a baseline that is made up for keeps what happened in the second of setup', async () => {
+  const app = await world.signIn({ speedUp: 1 });
+  await world.asBob.createIssue('Same second');
+  const { updated_at } = await threadTitled(world.alice, 'Same second');
+  app.updateServer(() => ({ addedAt: updated_at }));
+  expect(await world.gateway.trigger()).toEqual(['Issue: Same second']);
+});
+
+test('finds a release although the feed has grown by less than was added', async () => {
+  await world.setUp();
+  await world.release('Behind the count');
+  forge.advanceClock(1);
+  await world.repo.comment(1, 'Noted');
+  const before = relaunch().pollStore.getState().feed.head.split('/')[1];
+  world.home.fail(
+    async ({ forward, send }) => {
+      const reply = await forward();
+      await send({ ...reply, headers: { ...reply.headers, 'x-total-count': String(Number(before) + 1) } });
+    },
+    { path: /feeds.*limit=1$/ },
+  );
+  expect(await world.gateway.trigger()).toEqual(['Release: Behind the count']);
+});
+
 test('reads every page after three days, and sums up what is past ten', async () => {
   await world.setUp();
   await world.release('Far down the feed');

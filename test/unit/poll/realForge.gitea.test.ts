@@ -1,3 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND_OVER_MS } from '@/poll/poll';
+
+import { eventually } from '../../forge/client';
 import type { Forge } from '../../forge/forge';
 import { startGitea } from '../../forge/gitea';
 import { bumpThread, untilUnread } from '../../forge/inbox';
@@ -16,11 +21,11 @@ async function openIssues(count: number) {
   await untilUnread(world.alice, count);
 }
 
-async function expectCheapPoll() {
+async function expectCheapPoll(mostRequests = 3) {
   world.home.requests.length = world.away.requests.length = 0;
   expect(await world.gateway.trigger()).toEqual([]);
   const { requests } = world.home;
-  expect(requests.length).toBeLessThanOrEqual(3);
+  expect(requests.length).toBeLessThanOrEqual(mostRequests);
   expect(requests.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThan(10_000);
   expect(world.away.requests).toEqual([]);
 }
@@ -38,6 +43,17 @@ test.each([0, 1, 2, 25])(
 test('the first poll after setup stays in its budget, however much was unread', async () => {
   await openIssues(25);
   await world.setUp();
+  await expectCheapPoll();
+});
+
+test('a row of other activity costs the next poll one more request, within the same bytes', async () => {
+  const feed = () => world.alice.get(`/users/${world.alice.login}/activities/feeds`);
+  // A push reaches the feed in the background, and rows of one second are in no order.
+  await eventually(async () => (await feed()).some(({ content }) => content.includes('Commits')));
+  await sleep(SECOND_OVER_MS);
+  await world.setUp();
+  await world.repo.comment(1, 'Watered');
+  await expectCheapPoll(4);
   await expectCheapPoll();
 });
 
