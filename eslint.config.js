@@ -82,7 +82,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': ['error', { paths: heavyImports }],
       '@typescript-eslint/no-explicit-any': 'error',
       'no-restricted-properties': ['error', ...missingOnHermes],
-      'no-restricted-globals': ['error', 'Buffer'],
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        { name: 'encodeURIComponent', message: 'Use escapeForUrl, which takes any text.' },
+      ],
       'no-console': 'error',
     },
   },

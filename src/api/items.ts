@@ -2,6 +2,7 @@ import type { Item, ItemRef, ItemState } from '@/domain/item';
 import { hasLabel, weekAgo, type ItemFilter } from '@/domain/itemFilter';
 import type { Page, PageRequest } from '@/domain/paging';
 import { encodePath, splitRepo } from '@/domain/target';
+import { plainlyTyped } from '@/domain/text';
 
 import type { CallOptions } from './call';
 import { isForgejo, requireEveryWord } from './forgejo';
@@ -48,6 +49,9 @@ export async function searchItems(
   const strict = text && isForgejo() && /\s|^-/.test(text) ? await read(requireEveryWord(text)) : null;
   // Forgejo's database indexer takes the marks for text, and finds nothing.
   const found = strict?.total ? strict : await read(text);
+  const plain = text && plainlyTyped(text);
+  if (found.received === 0 && !found.total && plain !== text)
+    return searchItems({ ...search, text: plain }, myLogin, page, options);
   // The forge drops a label name that it does not know, and then lists everything.
   const ignoredLabel = label && !found.rows.every((item) => hasLabel(item, label));
   return ignoredLabel ? { rows: [], total: 0, received: 0 } : found;

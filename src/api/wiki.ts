@@ -2,6 +2,7 @@ import { decode, encode } from 'js-base64';
 
 import type { Page, PageRequest } from '@/domain/paging';
 import { encodePath, splitRepo } from '@/domain/target';
+import { escapeForUrl } from '@/domain/text';
 import type { WikiEntry, WikiPage } from '@/domain/wiki';
 
 import type { CallOptions } from './call';
@@ -52,7 +53,7 @@ export async function fetchWikiEntries(
 
 export async function fetchWikiPage(repo: string, id: string, options?: CallOptions): Promise<WikiPage> {
   // The forge's own escapes must stay as they are. A name from a link may lack some.
-  const name = id.replace(/%(?![\da-f]{2})|[^\w%+.~-]+/gi, (text) => encodeURIComponent(text));
+  const name = id.replace(/%(?![\da-f]{2})|[^\w%+.~-]+/gi, (text) => escapeForUrl(text));
   const url = `/repos/${encodePath(repo)}/wiki/page/${name}`;
   return toWikiPage((await request<forge.WikiPage>({ url }, options)).data);
 }

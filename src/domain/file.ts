@@ -1,3 +1,5 @@
+import { wellFormed } from './text';
+
 export const MAX_FILE_BYTES = 1024 * 1024;
 export const MAX_MESSAGE_LENGTH = 500;
 /** An LFS pointer is always smaller than this. */
@@ -114,7 +116,7 @@ export function placeOnBranch(place: FilePlace, branches: Branch[]): FilePlace |
 
 /** The path that a typed name means in a folder. A leading slash starts from the top. */
 export function newFilePath(folder: string, typed: string) {
-  const name = typed.trim();
+  const name = wellFormed(typed.trim());
   if (/(^|\/)\.{0,2}$/.test(name)) return { problem: 'pathMissing' } as const;
   if (name.includes('\\')) return { problem: 'pathBackslash' } as const;
   const path = resolvePath(name.startsWith('/') ? '' : folder, name);

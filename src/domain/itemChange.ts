@@ -1,5 +1,6 @@
 import type { Item, ItemState, Label, Milestone } from './item';
 import type { Person } from './person';
+import { isSameText } from './text';
 
 /** The forge cuts a longer title short without saying so. */
 export const TITLE_LIMIT = 255;
@@ -68,7 +69,7 @@ export function changeBetween(from: Item, to: Item, type: ItemChange['type']): I
     case 'milestone':
       return from.milestone?.id === to.milestone?.id ? null : { type, milestone: to.milestone };
     case 'title':
-      return from.title === to.title ? null : { type, title: to.title };
+      return isSameText(from.title, to.title) ? null : { type, title: to.title };
   }
 }
 

@@ -1,6 +1,7 @@
 import { targetOfLink } from './forgeLink';
 import type { Item } from './item';
 import { isSameName } from './itemFilter';
+import { plainlyTyped } from './text';
 
 /** Names one item, or without a repository the items of that number. */
 export interface Lookup {
@@ -25,9 +26,9 @@ export const answersLookup = (item: Item, { number, repo }: Lookup) =>
 
 /** Tests for each typed word, or part of one, in the title or as the number. */
 export function wordsTest(text: string): (item: Item) => boolean {
-  const words = text.toLowerCase().split(/\s+/);
+  const words = plainlyTyped(text).toLowerCase().split(/\s+/);
   return (item) => {
-    const title = item.title.toLowerCase();
+    const title = plainlyTyped(item.title).toLowerCase();
     return words.every((word) => title.includes(word) || word === String(item.number));
   };
 }

@@ -1,4 +1,5 @@
 import type { ItemKind } from './item';
+import { escapeForUrl } from './text';
 
 /** A place on the forge that the app can show. */
 export type Target =
@@ -9,7 +10,7 @@ export type Target =
   | { type: 'wiki'; repo: string; page?: string }
   | { type: 'file'; repo: string; path: string; ref?: string };
 
-export const encodePath = (path: string) => path.split('/').map(encodeURIComponent).join('/');
+export const encodePath = (path: string) => path.split('/').map(escapeForUrl).join('/');
 
 export function splitRepo(repo: string): [owner: string, name: string] {
   const [owner = '', name = ''] = repo.split('/');
@@ -18,7 +19,7 @@ export function splitRepo(repo: string): [owner: string, name: string] {
 
 export function withQuery(path: string, values: Record<string, string | undefined>): string {
   const pairs = Object.entries(values).flatMap(([name, value]) =>
-    value ? [`${name}=${encodeURIComponent(value)}`] : [],
+    value ? [`${name}=${escapeForUrl(value)}`] : [],
   );
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
@@ -34,7 +35,7 @@ export function routeTo(target: Target): string {
     case 'repository':
       return base;
     case 'commit':
-      return `${base}/commits/${encodeURIComponent(target.sha)}`;
+      return `${base}/commits/${escapeForUrl(target.sha)}`;
     case 'releases':
       return `${base}/releases`;
     case 'wiki':
@@ -53,7 +54,7 @@ export function webPathTo(target: Target): string {
     case 'repository':
       return base;
     case 'commit':
-      return `${base}/commit/${encodeURIComponent(target.sha)}`;
+      return `${base}/commit/${escapeForUrl(target.sha)}`;
     case 'releases':
       return `${base}/releases`;
     case 'wiki':

@@ -1,3 +1,5 @@
+import { escapeForUrl } from './text';
+
 export interface WikiEntry {
   /** The page's name in a URL, as the forge escapes it. */
   id: string;
@@ -19,5 +21,5 @@ export function wikiTitleProblem(typed: string) {
   if (title === '') return 'titleMissing';
   // The forge would file a page of dots and slashes as "unnamed".
   if (/^[./]+$|^(_pages|_new|_edit|raw)$/.test(title)) return 'titleReserved';
-  return encodeURIComponent(title.replace(/ /g, '-')).length > MAX_ESCAPED_TITLE ? 'titleTooLong' : undefined;
+  return escapeForUrl(title.replace(/ /g, '-')).length > MAX_ESCAPED_TITLE ? 'titleTooLong' : undefined;
 }

@@ -1,4 +1,5 @@
 import { encodePath } from '@/domain/target';
+import { escapeForUrl } from '@/domain/text';
 
 /** Where a text lives, which decides its line breaks, references and relative links. */
 export type MarkdownContext = {
@@ -20,7 +21,7 @@ function rootOf({ mode, repo, ref }: MarkdownContext, use: Use): string {
   if (mode === 'comment') return base;
   if (mode === 'wiki') return use === 'image' ? `${base}/wiki/raw` : `${base}/wiki`;
   // The branch stays one segment, so that a slash in its name cannot be taken for a folder.
-  return `${base}/${use === 'image' ? 'media' : 'src'}/${ref ? `branch/${encodeURIComponent(ref)}` : 'HEAD'}`;
+  return `${base}/${use === 'image' ? 'media' : 'src'}/${ref ? `branch/${escapeForUrl(ref)}` : 'HEAD'}`;
 }
 
 /**

@@ -44,6 +44,32 @@ describe('on a real Gitea with pages of 10', () => {
     expect(await open('\u202eשלום 👩‍🌾\u0085', 'Half \ud83c a pair')).toMatchObject({ number: 2 });
   });
 
+  test('half of a surrogate pair may be searched for, named and linked to', async () => {
+    const half = 'Seeds \ud83c';
+    const { fetchItem, searchItems } = require('@/api/items');
+    const { changeItem } = require('@/connection/writes/changeItem');
+    const firstPage = { page: 1, limit: 5 };
+    expect(await searchItems({ text: half }, 'alice', firstPage)).toMatchObject({ rows: [] });
+    expect(await app.searchRepositories({ userId: 1, among: 'mine', text: half }, firstPage)).toMatchObject({
+      rows: [],
+    });
+    const { after } = await changeItem(await fetchItem(world.item), { type: 'title', title: half });
+    expect(after.title).toBe('Seeds \ufffd');
+    expect(require('@/domain/wiki').wikiTitleProblem(half)).toBeUndefined();
+    expect(require('@/domain/file').newFilePath('', half)).toEqual({ path: 'Seeds \ufffd' });
+    expect(require('@/domain/target').withQuery('/new', { title: half })).toBe(
+      '/new?title=Seeds%20%EF%BF%BD',
+    );
+  });
+
+  test("a search finds its title through a phone's curly quotes and split accents", async () => {
+    const { title } = await world.repo.createIssue("Café hose isn't dry");
+    const text = 'cafe\u0301 hose isn’t';
+    expect(require('@/domain/itemSearch').wordsTest(text)({ title })).toBe(true);
+    const search = () => require('@/api/items').searchItems({ text }, 'alice', { page: 1, limit: 5 });
+    expect(await eventually(async () => (await search()).rows[0])).toMatchObject({ title });
+  });
+
   test('reasons for the inbox reach past the first page', async () => {
     for (let count = 0; count < 22; count++) await world.repo.createIssue('Weed');
     expect(new Set(await app.fetchConcerns('mine', 1)).size).toBe(23);

@@ -1,5 +1,6 @@
 import type { Attachment } from '@/domain/comment';
 import type { Person } from '@/domain/person';
+import { escapeForUrl } from '@/domain/text';
 import { avatarHtml } from '@/markup/avatar';
 import { html, type SafeHtml } from '@/markup/html';
 import { renderMarkdown } from '@/markup/markdown';
@@ -30,7 +31,7 @@ const sizeText = (bytes: number) =>
     : t('megabytes', { size: (bytes / 1e6).toFixed(1) });
 
 function fileHtml({ uuid, name, size }: Attachment): SafeHtml {
-  const path = `/attachments/${encodeURIComponent(uuid)}`;
+  const path = `/attachments/${escapeForUrl(uuid)}`;
   return PICTURE.test(name)
     ? html`<li><img data-image="${path}" alt="${name}" /></li>`
     : html`<li><a href="${path}">${name} <small>${sizeText(size)}</small></a></li>`;
