@@ -17,6 +17,10 @@ type Values = Record<string, string | number>;
 /** Registers a group of strings and returns their typed lookup. Plurals end in `_one` and `_other`. */
 export function defineStrings<const English extends Record<string, string>>(group: string, english: English) {
   i18n.addResourceBundle('en', group, english);
-  return (name: StringName<keyof English & string>, values?: Values): string =>
+  const lookUp = (name: string, values?: Values): string =>
     i18n.t(name, { ns: group, replace: values, count: values?.count as number | undefined });
+  // A lookup is slow for something that every row does several times.
+  const fixed: Record<string, string> = {};
+  return (name: StringName<keyof English & string>, values?: Values): string =>
+    values ? lookUp(name, values) : (fixed[name] ??= lookUp(name));
 }

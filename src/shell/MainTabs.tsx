@@ -82,5 +82,5 @@ function TabScenes({ state, descriptors, navigation }: LayoutProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { ...outOfSight, pointerEvents: 'none' },
+  hidden: outOfSight,
 });

@@ -5,13 +5,14 @@ import { t } from './strings';
 
 const FRESH_MS = 60_000;
 
-const showsOldData = ({ state }: Query) =>
-  state.data !== undefined && Date.now() - state.dataUpdatedAt > FRESH_MS;
+// Asked at each change in the cache, so the slow test of observers comes last.
+const showsOldData = (query: Query) =>
+  query.state.data !== undefined && Date.now() - query.state.dataUpdatedAt > FRESH_MS && query.isActive();
 
 /** Runs along the tab bar while saved data stands in for what is being read. */
 export function RefreshLine() {
   const styles = useStyles();
-  if (useIsFetching({ type: 'active', predicate: showsOldData }) === 0) return null;
+  if (useIsFetching({ predicate: showsOldData }) === 0) return null;
   return <View role="progressbar" aria-label={t('refreshing')} style={styles.line} />;
 }
 

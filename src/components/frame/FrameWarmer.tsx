@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { outOfSight } from '../placement';
 import { MarkdownView } from './MarkdownView';
 import { t } from './strings';
 
@@ -34,5 +33,5 @@ export function FrameWarmer() {
 
 // With `display: 'none'`, the native view would never be created.
 const styles = StyleSheet.create({
-  hidden: { ...outOfSight, position: 'absolute', width: 200, height: 200, pointerEvents: 'none' },
+  hidden: { opacity: 0, position: 'absolute', width: 200, height: 200, pointerEvents: 'none' },
 });

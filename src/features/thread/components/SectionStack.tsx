@@ -29,4 +29,4 @@ export function SectionStack({ sections, current }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { ...outOfSight, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: outOfSight });

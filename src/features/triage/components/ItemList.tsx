@@ -62,7 +62,7 @@ export function ItemList({ ref, kind, repo, opened, onOpen, action }: Props) {
   const { list, found, scope } = useItemRows(filter, text);
   const { ids, ...selection } = useSelection(scope);
   const bulk = useBulkEdit();
-  const refusal = useRefusal(list.rows);
+  const refusal = useRefusal();
   useReadAhead(filter, list.rows);
   useImperativeHandle(ref, () => ({ refresh: list.refresh }));
 
