@@ -6,18 +6,12 @@ import type { ItemFilter } from '@/domain/itemFilter';
 import { assigneesQuery, labelsQuery } from '@/queries/itemChoices';
 import { itemList } from '@/queries/itemLists';
 import { prefetchOf, prefetchWhenIdle } from '@/queries/prefetch';
-import { pullPrefetch } from '@/queries/pull';
 import { threadPrefetch } from '@/queries/thread';
 import { listQuery } from '@/queries/usePagedQuery';
 
 const TOP_ROWS = 6;
 /** Going back and forth between the list and its items does not read these again each time. */
 const staleTime = 60_000;
-
-const itemPrefetch = (item: Item) => [
-  ...threadPrefetch(item),
-  ...(item.kind === 'pull' ? pullPrefetch(item) : []),
-];
 
 /** While the list is in view and idle, reads what the next tap is likely to need. */
 export function useReadAhead(filter: ItemFilter, rows: Item[]): void {
@@ -33,7 +27,7 @@ export function useReadAhead(filter: ItemFilter, rows: Item[]): void {
   useFocusEffect(
     useCallback(() => {
       const otherState = itemList({ ...filter, state: filter.state === 'open' ? 'closed' : 'open' });
-      const [first = [], ...others] = version ? top.current.map(itemPrefetch) : [];
+      const [first = [], ...others] = version ? top.current.map(threadPrefetch) : [];
       const repos = [...new Set(top.current.map(({ repo }) => repo))];
       return prefetchWhenIdle([
         ...first,
