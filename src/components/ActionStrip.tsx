@@ -5,6 +5,7 @@ import { Icon, type Glyph } from './Icon';
 import { memoControl } from './memoControl';
 import { Spinner } from './Spinner';
 import { Tap } from './Tap';
+import { forgetTap, useTapShield } from './TapShield';
 import { Text } from './Text';
 
 export interface StripAction {
@@ -14,6 +15,8 @@ export interface StripAction {
   caption?: string;
   hue: Hue;
   onPress: () => void;
+  /** Two quick taps are meant as two presses. */
+  rapid?: boolean;
   busy?: boolean;
   disabled?: boolean;
   blockedBy?: string | null;
@@ -23,7 +26,7 @@ export interface StripAction {
 const FULL_WIDTH = 64;
 
 const StripKey = memoControl(function StripKey(props: StripAction & { crowded: boolean }) {
-  const { icon, label, caption = label, hue, onPress, busy, disabled, blockedBy, crowded } = props;
+  const { icon, label, caption = label, hue, onPress, rapid, busy, disabled, blockedBy, crowded } = props;
   const palette = usePalette();
   return (
     <Tap
@@ -32,7 +35,10 @@ const StripKey = memoControl(function StripKey(props: StripAction & { crowded: b
       accessibilityHint={blockedBy ?? undefined}
       disabled={Boolean(disabled || blockedBy)}
       style={[styles.action, crowded && styles.narrowAction]}
-      onPress={() => !busy && onPress()}
+      onPress={() => {
+        if (rapid) forgetTap();
+        if (!busy) onPress();
+      }}
     >
       <View style={[styles.key, crowded && styles.narrowKey, { backgroundColor: palette[softOf(hue)] }]}>
         {busy ? <Spinner ink={hue} /> : <Icon glyph={icon} ink={hue} />}
@@ -46,6 +52,7 @@ const StripKey = memoControl(function StripKey(props: StripAction & { crowded: b
 
 export function ActionStrip({ actions }: { actions: StripAction[] }) {
   const crowded = useWindowDimensions().width < actions.length * FULL_WIDTH;
+  useTapShield(actions.map(({ label }) => label).join());
   return (
     <View>
       <View style={styles.strip}>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { space, usePalette } from '@/styles';
+import { TapShield, useTapShield } from './TapShield';
 
 interface Props {
   name: string;
@@ -16,6 +17,7 @@ interface Props {
 export function Overlay({ name, place, onClose, children }: Props) {
   const { scrim } = usePalette();
   const { top } = useSafeAreaInsets();
+  useTapShield();
   const [entry] = useState(() => new Animated.Value(0));
   useEffect(() => {
     Animated.timing(entry, {
@@ -30,15 +32,21 @@ export function Overlay({ name, place, onClose, children }: Props) {
   };
 
   const content = (
-    <View style={StyleSheet.absoluteFill} collapsable={false} onAccessibilityEscape={onClose}>
+    // A browser's focus starts on this view, so that no button is ringed, or pressed by a repeated key.
+    <View
+      style={[StyleSheet.absoluteFill, styles.ringless]}
+      tabIndex={-1}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: scrim, opacity: entry }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Animated.View style={[styles.fill, styles[place], { paddingTop: top + space.xl }, rise]}>
           {children}
-          {/* Last, so that a browser's focus starts in the panel. */}
           <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
         </Animated.View>
       </KeyboardAvoidingView>
+      <TapShield />
     </View>
   );
   // iOS refuses to present a modal while another is leaving, as when a menu leads to a dialog.
@@ -58,6 +66,7 @@ export function Overlay({ name, place, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  ringless: { outlineStyle: 'solid', outlineWidth: 0 },
   outside: { position: 'absolute', inset: 0, zIndex: -1 },
   center: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },

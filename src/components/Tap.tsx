@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { defineStyles } from '@/styles';
 import { pressOnRelease } from './pressOnRelease';
+import { noteTap } from './TapShield';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -23,7 +24,14 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 const toggleState = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** The base of everything that can be pressed. */
-export function Tap({ feedback = 'fade', ...rest }: TapProps) {
+export function Tap({ feedback = 'fade', onPress, ...props }: TapProps) {
+  const rest: Omit<TapProps, 'feedback'> = {
+    ...props,
+    onPress(event) {
+      noteTap(event);
+      onPress?.(event);
+    },
+  };
   return feedback === 'shrink' ? <ShrinkingTap {...rest} /> : <PlainTap feedback={feedback} {...rest} />;
 }
 

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardProvider } from '@/components/keyboard';
 import { DialogHost } from '@/components/Dialog';
 import { NoteHost } from '@/components/NoteHost';
+import { TapShield } from '@/components/TapShield';
 import { queryClient } from '@/queries/client';
 import { fontFiles } from '@/styles/typography';
 import { ThemeRoot } from './ThemeRoot';
@@ -37,6 +38,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
                 <NoteHost />
               </View>
             </KeyboardAvoidingView>
+            <TapShield />
             <DialogHost />
           </ThemeRoot>
         </QueryClientProvider>

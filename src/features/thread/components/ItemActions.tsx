@@ -37,7 +37,12 @@ export function ItemActions({ thread, extra = [], onStep }: Props) {
     onPress: () => void editWithUndo(item, { type: 'state', state: isOpen ? 'closed' : 'open' }),
   };
   const triage = { blockedBy: blockedBy('triage') };
-  const step = (go?: () => void) => ({ hue: 'draft' as const, disabled: !go, onPress: go ?? stay });
+  const step = (go?: () => void) => ({
+    hue: 'draft' as const,
+    rapid: true,
+    disabled: !go,
+    onPress: go ?? stay,
+  });
 
   const actions: (StripAction | false | null)[] = [
     trail && { icon: ChevronUp, label: t('previous'), ...step(trail.previous) },
