@@ -18,6 +18,12 @@ const asTyped: TextInputProps = {
   smartInsertDelete: false,
 };
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+// Chromium lays out a long line seven times slower when it has to find the direction by itself.
+const directionOf = (text = '') =>
+  Platform.OS === 'web' && { dir: RIGHT_TO_LEFT.test(text) ? 'auto' : 'ltr' };
+
 /** A themed text input with no frame of its own. */
 export function Input({ verbatim, code, style, ...rest }: InputProps) {
   const palette = usePalette();
@@ -29,6 +35,7 @@ export function Input({ verbatim, code, style, ...rest }: InputProps) {
       {...((verbatim || code) && asTyped)}
       // React Native has no switch for smart quotes; on iOS only this keyboard leaves them out.
       {...(code && Platform.OS === 'ios' && { keyboardType: 'ascii-capable' })}
+      {...directionOf(rest.value)}
       {...rest}
       style={[
         styles.input,

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { deleteComment } from '@/api/comments';
@@ -73,6 +74,8 @@ export async function sendComment(ref: ItemRef, item: Item, text: string): Promi
     showComment(ref, await postComment(item, text));
     void refetchDetail(ref);
     void catchUp(ref, last?.createdAt ?? item.createdAt);
+    // Screens hear of the new timeline a turn later. Until then the outgoing text holds its place.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
     return true;
   } finally {
     useOutbox.setState({ [item.id]: undefined });

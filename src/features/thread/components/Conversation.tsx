@@ -30,8 +30,8 @@ interface Props {
   onRefresh: () => unknown;
 }
 
-const hasArrived = ({ text, afterId }: Outgoing, entries: TimelineEntry[], myId: number) =>
-  entries.some(
+const arrivalOf = ({ text, afterId }: Outgoing, entries: TimelineEntry[], myId: number) =>
+  entries.find(
     (entry) =>
       entry.id > afterId &&
       entry.type === 'comment' &&
@@ -73,19 +73,18 @@ export function Conversation({ thread, extras, onScrolled, onRefresh }: Props) {
 
   const outgoing = useOutgoing(id ?? 0);
   const preview = usePreviewText(id);
+  const arrivedId = outgoing && arrivalOf(outgoing, entries ?? [], me.id)?.id;
   const unsent = useMemo(() => {
     if (!item) return null;
     if (!outgoing) return preview?.trim() ? unsentBlock(item, 'notSentYet', me, preview) : null;
-    return hasArrived(outgoing, entries ?? [], me.id)
-      ? null
-      : unsentBlock(item, 'sending', me, outgoing.text);
-  }, [item, outgoing, preview, entries, me]);
+    return arrivedId ? null : unsentBlock(item, 'sending', me, outgoing.text);
+  }, [item, outgoing, preview, arrivedId, me]);
   const blocks = useMemo(() => (unsent ? [...saved, unsent] : saved), [saved, unsent]);
 
-  const unsentKey = unsent?.key;
+  const ownKey = item && arrivedId ? blockKey(item, arrivedId) : unsent?.key;
   useEffect(() => {
-    if (unsentKey) frame.current?.scrollTo(unsentKey);
-  }, [unsentKey]);
+    if (ownKey) frame.current?.scrollTo(ownKey);
+  }, [ownKey]);
 
   function noteSeen(key: string) {
     thread.noteDrawn();
