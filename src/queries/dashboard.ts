@@ -9,8 +9,15 @@ import { useForgeQuery } from './useForgeQuery';
 
 const activityQuery = queryOptions({
   queryKey: ['activity'],
-  queryFn: async (context) =>
-    (await fetchActivity(currentServer().user.login, { page: 1, limit: 10 }, callOptions(context))).rows,
+  async queryFn(context) {
+    const { rows } = await fetchActivity(
+      currentServer().user.login,
+      { page: 1, limit: 10 },
+      callOptions(context),
+    );
+    // Within one second, the forge lists the oldest first.
+    return rows.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || b.id - a.id);
+  },
 });
 
 export const useLatestActivity = () => useForgeQuery(activityQuery);

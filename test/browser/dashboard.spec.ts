@@ -94,3 +94,19 @@ test('offline, saved data opens a week later, and the bar clears by itself', asy
   await expect(button(page, 'My repositories')).toContainText('2', { timeout: 15_000 });
   await expect(shown(page, 'Offline, showing saved data')).toHaveCount(0);
 });
+
+test('activity from one second is listed newest first', async ({ page, signIn, home, repo }) => {
+  const row = (id: number, op_type: string) => ({
+    id,
+    op_type,
+    content: '1|',
+    created: '2026-05-01T10:00:00Z',
+    act_user: { id: 1, login: 'carol' },
+    repo: { full_name: repo.fullName },
+  });
+  await signIn();
+  await expect(shown(page, 'Latest activity')).toBeVisible();
+  home.fail(faults.json(200, [row(1, 'close_issue'), row(2, 'reopen_issue')]), { path: '/activities/feeds' });
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^carol/ })).toHaveText([/reopened/, /closed/]);
+});
