@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { defineStyles, radius, space } from '@/styles';
+import { isEndOfSwipe } from './swipe';
 import { Tap } from './Tap';
 
 /** Hands a swipeable row's actions to its card, which is what a screen reader focuses. */
@@ -48,7 +49,7 @@ export function Card({
       toggled={selected || undefined}
       feedback="shade"
       style={style}
-      onPress={() => onPress()}
+      onPress={() => !isEndOfSwipe() && onPress()}
       onPressIn={onPressIn}
       onLongPress={onLongPress}
     >

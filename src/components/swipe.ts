@@ -28,6 +28,11 @@ const restingAt = { left: BUTTON_WIDTH, right: -BUTTON_WIDTH };
 const sideAt = (x: number): Side => (x > 0 ? 'left' : 'right');
 const onPhone = Platform.OS !== 'web';
 
+let justReleased = false;
+
+/** A mouse that lets go of a row also clicks it, in the same turn. */
+export const isEndOfSwipe = () => justReleased;
+
 /** The movement of one row. It lives outside React, so a drag redraws nothing but the uncovered button. */
 export function createSwipe(onUncover: (side: Side | null) => void) {
   const shift = new Animated.Value(0);
@@ -77,6 +82,10 @@ export function createSwipe(onUncover: (side: Side | null) => void) {
       if (x !== 0) onUncover(sideAt(x));
     },
     end({ translationX }: Movement, completed: boolean) {
+      if (!onPhone) {
+        justReleased = true;
+        setTimeout(() => (justReleased = false));
+      }
       const x = completed && dragging ? reach(translationX) : 0;
       dragging = false;
       if (Math.abs(x) < PRESS_DISTANCE) {

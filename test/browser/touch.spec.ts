@@ -33,3 +33,17 @@ test('a touch presses once, and each thread opened by one gets a working frame',
     await expect(page).toHaveURL('/issues');
   }
 });
+
+test('a row dragged with a mouse is not opened as well', async ({ page, signIn, repo }) => {
+  await repo.createIssue('Beans');
+  await signIn('/issues');
+  const row = page.getByRole('button', { name: 'Beans' });
+  await row.hover();
+  const { y, height } = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(110, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+  await button(page, 'Close #1').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(page).toHaveURL('/issues');
+});

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator } from '@playwright/test';
 
-// A mouse drag would also press the row, so these send the events of a real finger.
+// These send the events of a real finger.
 async function touch(target: Locator, { dx = 0, dy = 0, holdMs = 0 }) {
   await target.scrollIntoViewIfNeeded();
   const box = (await target.boundingBox())!;
