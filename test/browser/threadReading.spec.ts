@@ -103,7 +103,7 @@ test('either route opens either kind, also under a former name, and a missing it
   await expect(comment(page, 'Typed before the rename').getByRole('button')).toBeVisible();
 
   const novel = { id: 1, type: 'moon_landing', user: null, created_at: new Date().toISOString() };
-  home.fail(faults.json(200, [novel]), { path: '/timeline' });
+  home.fail(faults.json(200, [novel]), { path: '/allotment/issues/1/timeline' });
   await button(page, 'Refresh item').click();
   await expect(htmlFrame(page).getByText('Ghost updated this (moon landing)')).toBeVisible();
   await home.heal();

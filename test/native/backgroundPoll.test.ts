@@ -13,7 +13,7 @@ function startHeadless() {
   require('../../index');
   return {
     ...require('@/connection/signIn'),
-    ...require('@/poll/poll'),
+    ...require('@/poll/baseline'),
     ...require('@/poll/schedule'),
     ...require('@/stores/pollState'),
     ...require('@/stores/preferences'),
@@ -37,8 +37,7 @@ beforeEach(async () => {
     { endpoint: 'primary', url: standIn.home.url, headers: {} },
     { endpoint: 'fallback', url: standIn.away.url, headers: {} },
   ];
-  await app.signIn(addresses, await app.checkToken(addresses, standIn.alice.token));
-  await app.takeBaseline();
+  await app.signInWithBaseline(addresses, await app.checkToken(addresses, standIn.alice.token));
   await app.askPermission();
   await standIn.repo.as(standIn.bob).createPull('Add a frost alarm');
 });
