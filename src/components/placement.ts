@@ -13,10 +13,8 @@ export const useIsWide = () => useWindowDimensions().width >= size.wide;
 /** Centres content and stops it at a comfortable reading width. */
 export const readingColumn = { width: '100%', maxWidth: size.reading, alignSelf: 'center' } as const;
 
-/**
- * Out of sight and reach but still laid out, so that a list keeps its rows and its place. A browser gets
- * no inherited property, which would have it style everything inside again.
- */
-export const outOfSight = (
-  Platform.OS === 'web' ? { contentVisibility: 'hidden', zIndex: -1 } : { opacity: 0, pointerEvents: 'none' }
-) as ViewStyle;
+/** Out of sight and reach but still laid out, so that a list keeps its rows and its place. */
+export const outOfSight = {
+  ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0 }),
+  pointerEvents: 'none',
+} as ViewStyle;

@@ -1,15 +1,15 @@
 import { Stack, useIsFocused, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { outOfSight, PlacementContext } from '@/components/placement';
+import { PlacementContext } from '@/components/placement';
 import { serverStore } from '@/stores/server';
 import { CrashedScreen } from './fallbackScreens';
 
 const inBrowser = Platform.OS === 'web';
 
 function HiddenWhenCovered({ children }: { children: ReactNode }) {
-  return <View style={[styles.fill, !useIsFocused() && outOfSight]}>{children}</View>;
+  return <View style={[styles.fill, !useIsFocused() && styles.covered]}>{children}</View>;
 }
 
 // The browser's stack takes a covered screen out of the layout unless the one above is "transparent".
@@ -57,4 +57,9 @@ export function ModalStack() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // `outOfSight` would have the browser style every row again before it draws the screen above.
+  // This makes a list slow to measure instead, so it does not suit tabs, which fill while hidden.
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
+});
